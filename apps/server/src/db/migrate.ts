@@ -1,0 +1,25 @@
+import { Migrator, type Kysely } from 'kysely';
+
+import { accountsAndTill } from './migrations/0001-accounts-and-till';
+import { office } from './migrations/0002-office';
+import { createBuilder, type Builder } from './migrations/builder';
+
+import type { Database } from './open';
+
+/** A released migration never changes. Add a new one at the end. */
+const MIGRATIONS: Record<string, (builder: Builder) => Promise<void>> = {
+  '0001-accounts-and-till': accountsAndTill,
+  '0002-office': office,
+};
+
+export async function migrate({ db, engine }: Database): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, build]) => [
+      name,
+      { up: (connection: Kysely<unknown>) => build(createBuilder(connection, engine)) },
+    ]),
+  );
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,3 @@
+import type { Builder } from './builder';
+
+export async function office(_builder: Builder): Promise<void> {}

@@ -1,0 +1,30 @@
+import { CATALOGUE_READERS, type Location, type Page, type PageQuery } from '@companion/core';
+
+import { atPermittedLocation, demand, mayUseLocation, type Actor } from '../auth/actor';
+import { pageOf } from '../db/paging';
+import { forbidden, found } from '../refusal';
+
+export const permittedLocations = (actor: Actor) =>
+  actor.db
+    .selectFrom('locations')
+    .selectAll()
+    .where('tenantId', '=', actor.tenantId)
+    .where(atPermittedLocation(actor, 'id'));
+
+export function listLocations(actor: Actor, query: PageQuery): Promise<Page<Location>> {
+  demand(actor, ...CATALOGUE_READERS);
+  return pageOf(permittedLocations(actor), { by: 'number', numeric: true }, query);
+}
+
+/** A location of this business (else 404) that the actor may use (else 403). */
+export async function usableLocation(actor: Actor, id: string): Promise<Location> {
+  const row = await actor.db
+    .selectFrom('locations')
+    .selectAll()
+    .where('id', '=', id)
+    .where('tenantId', '=', actor.tenantId)
+    .executeTakeFirst();
+  const location = found(row, 'location');
+  if (!mayUseLocation(actor, id)) throw forbidden();
+  return location;
+}
