@@ -42,7 +42,7 @@ export type SaleLine = z.infer<typeof saleLine>;
 
 /** A cash amount is what was handed over, before change. */
 export const tender = z.object({
-  method: z.enum(['cash', 'mobile_money', 'credit']),
+  method: z.enum(['cash', 'mobile_money']),
   amount,
   reference: text(64).optional(),
 });
@@ -60,8 +60,6 @@ export const saleUpload = z.object({
   change: amount,
   createdOffline: z.boolean(),
   createdAt: instant,
-  /** Who owes a credit sale. */
-  customerId: id.optional(),
 });
 export type SaleUpload = z.infer<typeof saleUpload>;
 
