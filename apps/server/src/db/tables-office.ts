@@ -1,1 +1,6 @@
-export type OfficeTables = Record<never, never>;
+/** Each of these holds at most one row, whose `id` is 1. */
+export interface OfficeTables {
+  setupLinks: { id: number; tokenHash: string; expiresAt: string };
+  /** Present only in a database that `companion demo` filled. */
+  demoMarks: { id: number; filledAt: string };
+}

@@ -1,3 +1,6 @@
 import type { Builder } from './builder';
 
-export async function office(_builder: Builder): Promise<void> {}
+export async function office({ table }: Builder): Promise<void> {
+  await table('setupLinks', { id: 'int', tokenHash: 'text', expiresAt: 'text' }, { key: ['id'] });
+  await table('demoMarks', { id: 'int', filledAt: 'text' }, { key: ['id'] });
+}

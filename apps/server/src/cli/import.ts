@@ -1,0 +1,59 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+
+import { LIMITS, plural } from '@companion/core';
+import { Command } from 'commander';
+
+import { reasonOf } from './failure';
+import { ownerOf } from './owner';
+import { demandDatabase, storageCommand, withSite, type StorageOptions } from './storage';
+import { importProducts, type ImportOptions, type ImportSummary } from '../imports/products';
+
+type Options = StorageOptions & ImportOptions & { business: string };
+
+/** Stops one byte past the limit, which is enough for the import to refuse the file. */
+async function readBounded(file: string): Promise<Buffer> {
+  try {
+    return await buffer(createReadStream(file, { end: LIMITS.fileBytes }));
+  } catch (cause) {
+    throw new Error(`Could not read ${file}: ${reasonOf(cause)}`, { cause });
+  }
+}
+
+function report(summary: ImportSummary, { dryRun }: Options): string {
+  const { added, updated, unchanged, stocked, alreadyStocked, ignoredColumns } = summary;
+  const lines = [
+    dryRun && 'Dry run: nothing was saved.',
+    `${plural(added + updated + unchanged, 'product')}: ${added} added, ${updated} updated, ${unchanged} unchanged.`,
+    stocked > 0 && `Opening stock set for ${plural(stocked, 'product')}.`,
+    alreadyStocked > 0 &&
+      `Stock left as it is for ${plural(alreadyStocked, 'product')} with a stock record at that location.`,
+    ignoredColumns.length > 0 && `Columns ignored: ${ignoredColumns.join(', ')}.`,
+  ];
+  return `${lines.filter(Boolean).join('\n')}\n`;
+}
+
+async function run(file: string, options: Options): Promise<void> {
+  demandDatabase(options);
+  const bytes = await readBounded(file);
+  await withSite(options, async (site) => {
+    const summary = await importProducts(await ownerOf(site, options.business), bytes, options);
+    process.stdout.write(report(summary, options));
+  });
+}
+
+export const importCommand = (): Command =>
+  new Command('import')
+    .description('load records from a CSV file')
+    .addCommand(
+      storageCommand('products')
+        .description('add or update products by SKU: all rows or none')
+        .argument(
+          '<file>',
+          'CSV with sku, name, price; optionally barcode, tax_percent, category, tracking, stock',
+        )
+        .requiredOption('--business <name>', 'the business that sells them')
+        .option('--location <name>', 'where the opening stock is (default: the first store)')
+        .option('--dry-run', 'check the file and save nothing')
+        .action(run),
+    );

@@ -1,0 +1,63 @@
+import { atPermittedLocation, type Actor } from '../auth/actor';
+import { selectIn } from '../db/bulk';
+import { found, invalid } from '../refusal';
+import { nowIso } from '../site';
+import { named } from './named';
+import { moveStock } from '../stock/ledger';
+
+import type { ProductRow } from './product-rows';
+
+/** The id of the location with this name, or else of the business's first store. */
+export async function openingLocation(actor: Actor, name?: string): Promise<string> {
+  const locations = await actor.db
+    .selectFrom('locations')
+    .select(['id', 'name', 'type'])
+    .where('tenantId', '=', actor.tenantId)
+    .where(atPermittedLocation(actor, 'id'))
+    .orderBy('number')
+    .execute();
+  if (name !== undefined) return named(locations, name, 'location').id;
+  const store = locations.find(({ type }) => type === 'store');
+  if (!store)
+    throw invalid('location', 'The business has no store. Name the location that holds the stock.');
+  return store.id;
+}
+
+/** Products whose stock has ever moved or been counted here. It is too late for their opening stock. */
+export async function stockedSkus({ db }: Actor, locationId: string): Promise<Set<string>> {
+  const rows = await db
+    .selectFrom('stockLevels')
+    .innerJoin('products', 'products.id', 'stockLevels.productId')
+    .select('sku')
+    .where('locationId', '=', locationId)
+    .execute();
+  return new Set(rows.map((row) => row.sku));
+}
+
+/** Runs inside `write`, once the rows' products are saved. */
+export async function postOpeningStock(
+  actor: Actor,
+  locationId: string,
+  rows: readonly ProductRow[],
+): Promise<void> {
+  const { db, tenantId } = actor;
+  const products = await selectIn(
+    rows.map((row) => row.sku),
+    (skus) =>
+      db
+        .selectFrom('products')
+        .select(['sku', 'id'])
+        .where('tenantId', '=', tenantId)
+        .where('sku', 'in', skus),
+  );
+  const ids = new Map(products.map(({ sku, id }) => [sku, id]));
+  const source = { locationId, kind: 'opening', sourceId: actor.newId(), at: nowIso(actor) };
+  await moveStock(
+    actor,
+    rows.map((row) => ({
+      ...source,
+      productId: found(ids.get(row.sku), 'product'),
+      milli: row.stockMilli,
+    })),
+  );
+}
