@@ -1,0 +1,1 @@
+export { WorkspaceTabs as default } from '@/navigation/WorkspaceTabs';

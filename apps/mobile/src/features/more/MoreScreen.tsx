@@ -1,0 +1,29 @@
+import { Switch } from 'react-native';
+
+import { Card, Row } from '@/components/layout/Card';
+import { Page } from '@/components/layout/Page';
+import { Text } from '@/components/Text';
+import { useWorkspace } from '@/providers/workspace';
+import { setAmountsHidden, useAmountsHidden } from '@/stores/session';
+
+export function MoreScreen() {
+  const { userId } = useWorkspace().membership;
+  const hidden = useAmountsHidden();
+  return (
+    <Page title="More">
+      <Card>
+        <Row>
+          <Text>Hide amounts</Text>
+          <Switch
+            aria-label="Hide amounts"
+            value={hidden}
+            onValueChange={(on) => setAmountsHidden(userId, on)}
+          />
+        </Row>
+        <Text size="small" colour="quiet">
+          Shows •••• in place of money until you tap it.
+        </Text>
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,17 @@
+export const DEFAULT_SERVER: string = location.origin;
+
+// The worker keeps the app's files, so that the page reloads offline.
+if (!__DEV__) void navigator.serviceWorker?.register('/service-worker.js');
+
+/** A page may call only the server that served it, so another address is opened instead. */
+export function reachServer(server: string): boolean {
+  if (server !== location.origin) location.assign(server);
+  return server === location.origin;
+}
+
+export function watchNetwork(_server: string, changed: (connected: boolean) => void): () => void {
+  const watching = new AbortController();
+  for (const event of ['online', 'offline'])
+    addEventListener(event, () => changed(navigator.onLine), watching);
+  return () => watching.abort();
+}

@@ -1,0 +1,56 @@
+import { useColorScheme, useWindowDimensions } from 'react-native';
+
+const LIGHT = {
+  page: '#F4F6F8',
+  sunken: '#E4E8ED',
+  card: '#FFFFFF',
+  border: '#C8D0D8',
+  text: '#0C1220',
+  quiet: '#4A5D7A',
+  action: '#1563C7',
+  onAction: '#FFFFFF',
+  actionFill: '#EBF5FE',
+  good: '#15803D',
+  goodFill: '#F0FDF4',
+  waiting: '#B45309',
+  waitingFill: '#FFFBEB',
+  bad: '#B91C1C',
+  badFill: '#FEF2F2',
+};
+export type Colours = typeof LIGHT;
+
+const DARK: Colours = {
+  page: '#070B14',
+  sunken: '#0C1220',
+  card: '#121A2B',
+  border: '#1A2438',
+  text: '#F4F6F8',
+  quiet: '#9AA8BB',
+  action: '#4BA3F4',
+  onAction: '#070B14',
+  actionFill: '#4BA3F424',
+  good: '#4ADE80',
+  goodFill: '#4ADE8024',
+  waiting: '#FBBF24',
+  waitingFill: '#FBBF2424',
+  bad: '#F87171',
+  badFill: '#F8717124',
+};
+
+export type Tone = 'good' | 'waiting' | 'bad' | 'action';
+
+export const TYPE = {
+  figure: { fontSize: 28, fontWeight: '700' },
+  title: { fontSize: 20, fontWeight: '600' },
+  strong: { fontSize: 16, fontWeight: '600' },
+  body: { fontSize: 16 },
+  small: { fontSize: 14 },
+  label: { fontSize: 12, fontWeight: '500' },
+} as const;
+
+export const useColours = (): Colours => (useColorScheme() === 'dark' ? DARK : LIGHT);
+
+export function useSizeClass(): 'phone' | 'medium' | 'wide' {
+  const { width } = useWindowDimensions();
+  return width >= 905 ? 'wide' : width >= 600 ? 'medium' : 'phone';
+}

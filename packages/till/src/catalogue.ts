@@ -1,0 +1,169 @@
+import {
+  catalogueApi,
+  chunks,
+  describeFailure,
+  fold,
+  gtinsOf,
+  product,
+  searchWords,
+  type Product,
+  type Refusal,
+} from '@companion/core';
+import { z } from 'zod';
+
+import { readStored } from './records';
+
+import type { Ports } from './ports';
+
+const PAGE_SIZE = 1000;
+const position = z.object({ v: z.literal(1), revision: z.int(), epoch: z.string() });
+
+/** A product as one line: folded text to search, exact codes, then its JSON. */
+function toEntry(item: Product): string {
+  const codes = [item.id, fold(item.sku), fold(item.barcode ?? ''), ...gtinsOf(item.barcode ?? '')];
+  return [
+    fold(`${item.name} ${item.sku} ${item.barcode ?? ''}`),
+    `\t${codes.join('\t')}\t`,
+    JSON.stringify(item),
+  ].join('\u001f');
+}
+
+/** Three columns of lines, in name order. A launch parses none; a search splits only what it hits. */
+class Page {
+  private readonly columns: string[];
+  private readonly split: string[][] = [];
+
+  constructor(readonly text: string) {
+    this.columns = text.split('\u001e');
+  }
+
+  static of(entries: string[]): Page {
+    const cells = entries.map((entry) => entry.split('\u001f'));
+    return new Page(
+      [0, 1, 2].map((column) => cells.map((cell) => cell[column]).join('\n')).join('\u001e'),
+    );
+  }
+
+  lines(column: number): string[] {
+    return (this.split[column] ??= this.columns[column]?.split('\n') ?? []);
+  }
+
+  entries(): string[] {
+    return this.lines(0).map((name, line) =>
+      [name, this.lines(1)[line], this.lines(2)[line]].join('\u001f'),
+    );
+  }
+
+  matches(column: number, words: string[]): string[] {
+    if (!words.every((word) => this.columns[column]?.includes(word))) return [];
+    return this.lines(column).flatMap((text, line) =>
+      words.every((word) => text.includes(word)) ? (this.lines(2)[line] ?? []) : [],
+    );
+  }
+}
+
+export class Catalogue {
+  /** Changes whenever the products do. */
+  revision = 0;
+  private epoch = '';
+  private pages: Page[] = [];
+  private readonly parsed = new Map<string, Product | undefined>();
+  private refreshing: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly ports: Pick<Ports, 'pages' | 'api'>) {}
+
+  async load(): Promise<void> {
+    const stored = new Map(await this.ports.pages.load());
+    const saved = readStored(position, stored.get('position'));
+    if (!saved) return;
+    ({ revision: this.revision, epoch: this.epoch } = saved);
+    this.pages = Array.from(
+      { length: stored.size - 1 },
+      (_, index) => new Page(stored.get(`${index}`) ?? ''),
+    );
+  }
+
+  isAt(revision: number, epoch: string): boolean {
+    return revision === this.revision && epoch === this.epoch;
+  }
+
+  search(query: string, limit: number): Product[] {
+    return this.find(0, searchWords(query), limit);
+  }
+
+  /** By id, SKU or barcode exactly, then as a GTIN. */
+  byCode(code: string): Product[] {
+    const lookUp = (text: string): Product[] => (text ? this.find(1, [`\t${text}\t`], 10) : []);
+    const exact = lookUp(fold(code));
+    return exact.length > 0 ? exact : gtinsOf(code).flatMap(lookUp);
+  }
+
+  /** Fetches what changed. `progress` runs from 0 to 1. */
+  refresh(progress?: (share: number) => void): Promise<Refusal | undefined> {
+    const refreshed = this.refreshing.then(() => this.download(progress));
+    this.refreshing = refreshed;
+    return refreshed;
+  }
+
+  private find(column: number, words: string[], limit: number): Product[] {
+    const found: string[] = [];
+    for (const page of this.pages)
+      if (found.length < limit) found.push(...page.matches(column, words));
+    return found.slice(0, limit).flatMap((json) => {
+      if (!this.parsed.has(json)) this.parsed.set(json, readStored(product, json));
+      return this.parsed.get(json) ?? [];
+    });
+  }
+
+  private async download(progress?: (share: number) => void): Promise<Refusal | undefined> {
+    const changes = new Map<string, Product>();
+    let { revision, epoch } = this;
+    let problem: Refusal | undefined;
+    for (let remaining = 1; remaining > 0;) {
+      const reply = await this.ports.api.attempt(catalogueApi.changes, {
+        query: { after: revision },
+      });
+      if (!reply.ok) {
+        problem = { code: 'other', message: describeFailure(reply.problem) };
+        break;
+      }
+      const restored = reply.value.epoch !== epoch && revision > 0;
+      epoch = reply.value.epoch;
+      if (restored) {
+        revision = 0;
+        changes.clear();
+        continue;
+      }
+      for (const item of reply.value.items) changes.set(item.id, item);
+      ({ revision, remaining } = reply.value);
+      progress?.(changes.size / (changes.size + remaining || 1));
+    }
+    // What has arrived is kept, so a broken download resumes.
+    if (this.isAt(revision, epoch) || (problem && changes.size === 0)) return problem;
+    return this.store(changes, revision, epoch).then(
+      () => problem,
+      () => ({ code: 'storage' }),
+    );
+  }
+
+  private async store(
+    changes: Map<string, Product>,
+    revision: number,
+    epoch: string,
+  ): Promise<void> {
+    const kept = (epoch === this.epoch ? this.pages : [])
+      .flatMap((page) => page.entries())
+      .filter((entry) => !changes.has(entry.split('\t', 2)[1] ?? ''));
+    const added = [...changes.values()].filter((item) => !item.archived).map(toEntry);
+    const pages = chunks([...kept, ...added].sort(), PAGE_SIZE).map(Page.of);
+    const writes = Array.from(
+      { length: Math.max(pages.length, this.pages.length) },
+      (_, index): [string, string | null] => [`${index}`, pages[index]?.text ?? null],
+    );
+    await this.ports.pages.save([
+      ...writes.filter(([, text], index) => text !== this.pages[index]?.text),
+      ['position', JSON.stringify({ v: 1, revision, epoch })],
+    ]);
+    Object.assign(this, { pages, revision, epoch });
+  }
+}

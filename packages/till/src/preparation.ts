@@ -1,0 +1,37 @@
+import { describeFailure, isDefinite, shiftsApi, type Refusal } from '@companion/core';
+
+import type { Parts } from './parts';
+import type { ShiftRecord } from './records';
+
+/** The shift's id is saved before it is asked for, so an interrupted preparation resumes. */
+export async function prepare(
+  { ports, ledger, clock, catalogue }: Parts,
+  request: ShiftRecord['request'],
+  progress?: (share: number) => void,
+): Promise<Refusal | undefined> {
+  if (ledger.shift?.terms) return undefined;
+  const record: ShiftRecord = ledger.shift ?? {
+    v: 1,
+    kind: 'shift',
+    id: ports.newId(),
+    request,
+    ended: false,
+  };
+  if (!(await ledger.commit([record]))) return { code: 'storage' };
+
+  const reply = await ports.api.attempt(shiftsApi.prepare, {
+    body: { ...record.request, id: record.id },
+  });
+  if (!reply.ok) {
+    if (isDefinite(reply.problem)) await ledger.commit([{ ...record, ended: true }]);
+    return { code: 'other', message: describeFailure(reply.problem) };
+  }
+  const { serverTime, ...terms } = reply.value;
+  clock.contact(serverTime);
+  const problem = await catalogue.refresh(progress);
+  if (problem) return problem;
+  const ended = terms.status === 'closed';
+  if (!(await ledger.commit([{ ...record, terms, ended }, clock.read()])))
+    return { code: 'storage' };
+  return ended ? { code: 'shift_closed' } : undefined;
+}
