@@ -68,7 +68,9 @@ export function parseDecimal(input: string, digits: number): Result<number> {
   }
   const groupsOnly = at < 0 || text.indexOf(mark) !== at || (loneMark && digits === 0);
   const whole = groupsOnly ? text : text.slice(0, at);
-  const fraction = groupsOnly ? '' : text.slice(at + 1).replace(/0+$/, '');
+  const written = groupsOnly ? '' : text.slice(at + 1);
+  // Three zeros may be a misplaced group of thousands, so they are not dropped as padding.
+  const fraction = written === '000' ? written : written.replace(/0+$/, '');
   if (!GROUPED.test(whole) || /\D/.test(fraction)) return fail(NOT_A_NUMBER);
   if (fraction.length > digits) {
     return fail(digits ? `Use at most ${digits} decimals.` : 'Use a whole number.');

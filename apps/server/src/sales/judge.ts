@@ -2,7 +2,9 @@ import {
   addsUp,
   checkOfflineSale,
   discountTotal,
+  LIMITS,
   snapshotOf,
+  stockUnits,
   type OfflineTerms,
   type OfflineUsage,
   type Product,
@@ -51,9 +53,13 @@ export function catalogueFlags(sale: RungSale, products: Products): string[] {
   return [...flags];
 }
 
+/** A combo multiplies two quantities, which can pass what the ledger's integers hold. */
+export const fitsLedger = (lines: readonly SaleLine[]): boolean =>
+  [...stockUnits(lines).values()].every((milli) => milli <= LIMITS.quantity * 1000);
+
 function checkContents(sale: RungSale, products: Products): Refusal | undefined {
   if (!productIdsOf(sale).every((id) => products.has(id))) return { code: 'unknown_product' };
-  return addsUp(sale) ? undefined : { code: 'bad_totals' };
+  return addsUp(sale) && fitsLedger(sale.lines) ? undefined : { code: 'bad_totals' };
 }
 
 /** Judged by the terms that the shift was given and the time of the sale, not by today's. */

@@ -1,4 +1,5 @@
 import {
+  addsUp,
   priceRefund,
   referenceKeys,
   ruleBroken,
@@ -11,14 +12,13 @@ import {
   type Sale,
 } from '@companion/core';
 
-import { stockTime, updateSale, type SaleRow } from './rows';
+import { moveKnownStock, stockTime, updateSale, type SaleRow } from './rows';
 import { demand, write, type Actor } from '../auth/actor';
 import { flag } from '../db/tables';
 import { conflict, found, invalid } from '../refusal';
 import { loadShifts, payingShift } from '../shifts/access';
 import { nowIso } from '../site';
 import { getSale, loadSale, visibleSale } from './history';
-import { moveStock } from '../stock/ledger';
 
 type NewPayback = Omit<Payback, 'id' | 'by' | 'createdAt'>;
 
@@ -52,7 +52,7 @@ async function restock(
   units: Map<string, number>,
   source: { kind: string; sourceId: string; locationId: string; at: string },
 ): Promise<void> {
-  await moveStock(
+  await moveKnownStock(
     actor,
     [...units].map(([productId, milli]) => ({ ...source, productId, milli })),
   );
@@ -77,12 +77,13 @@ async function acceptedSale(actor: Actor, id: string): Promise<{ row: SaleRow; s
 export function refundSale(actor: Actor, id: string, request: RefundRequest): Promise<Sale> {
   demand(actor, 'pos.refund');
   return write(actor, async (inside) => {
-    const { sale } = await acceptedSale(inside, id);
+    const { row, sale } = await acceptedSale(inside, id);
     const shift = await payingShift(inside, request.shiftId);
     const { lines, units } = price(sale, request.lines);
     const amount = sumOf(lines, (line) => line.amount);
     // The lines of a sale that a manager accepted may add up to more than was paid.
-    if (amount + sumOf(sale.paybacks, (payback) => payback.amount) > sale.total) {
+    const paid = Math.min(row.total, row.cash + row.mobileMoney);
+    if (amount + sumOf(sale.paybacks, (payback) => payback.amount) > paid) {
       throw invalid('lines', 'That is more than was paid.', 'over_refund');
     }
     const { reason, restock: restocked } = request;
@@ -116,6 +117,8 @@ export function voidSale(actor: Actor, id: string, reason: string): Promise<Sale
       throw conflict('shift_closed', "This sale's shift is closed. Refund it instead.");
     if (sale.paybacks.length > 0)
       throw conflict('already_reversed', 'This sale has already been refunded or voided.');
+    if (!addsUp(sale))
+      throw conflict('bad_totals', 'This sale does not add up. Refund it instead.');
     const { lines, units } = price(
       sale,
       sale.lines.map(({ qty }, index) => ({ index, qty })),

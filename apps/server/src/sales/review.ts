@@ -1,12 +1,11 @@
 import { demand, write, type Actor } from '../auth/actor';
-import { loadProducts } from '../catalogue/products';
 import { invalid } from '../refusal';
 import { getSale, visibleSale } from './history';
+import { fitsLedger } from './judge';
 import { paidBy, recordPayback } from './paybacks';
-import { saleMovements, updateSale } from './rows';
+import { moveKnownStock, saleMovements, updateSale } from './rows';
 import { alreadyReviewed, resolutionBy } from './strays';
 import { payingShift } from '../shifts/access';
-import { moveStock } from '../stock/ledger';
 
 import type { Review, Sale } from '@companion/core';
 
@@ -37,15 +36,10 @@ export function reviewSale(actor: Actor, id: string, review: Review): Promise<Sa
         ...paid,
       });
     } else if (rejected) {
-      const movements = saleMovements(row, sale.lines);
-      const known = await loadProducts(
-        inside,
-        movements.map((movement) => movement.productId),
-      );
-      await moveStock(
-        inside,
-        movements.filter((movement) => known.has(movement.productId)),
-      );
+      if (!fitsLedger(sale.lines)) {
+        throw invalid('outcome', 'Its quantities are too large to accept. Return its money.');
+      }
+      await moveKnownStock(inside, saleMovements(row, sale.lines));
     }
     const status = review.outcome === 'returned' ? 'rejected' : 'synced';
     await updateSale(inside, id, { status, ...resolutionBy(inside, review.outcome, review.note) });

@@ -1,10 +1,11 @@
 import { stockUnits, type Payback, type Sale, type SaleLine, type Verdict } from '@companion/core';
 
+import { loadProducts } from '../catalogue/products';
 import { selectIn } from '../db/bulk';
+import { moveStock, type Movement } from '../stock/ledger';
 
 import type { Actor } from '../auth/actor';
 import type { Row } from '../db/tables';
-import type { Movement } from '../stock/ledger';
 
 export type SaleRow = Row<'sales'>;
 
@@ -75,6 +76,18 @@ export function saleMovements(row: SaleRow, lines: readonly SaleLine[]): Movemen
     sourceId,
     at,
   }));
+}
+
+/** A sale that a manager accepted may name products that are not this business's. */
+export async function moveKnownStock(actor: Actor, movements: Movement[]): Promise<void> {
+  const known = await loadProducts(
+    actor,
+    movements.map(({ productId }) => productId),
+  );
+  await moveStock(
+    actor,
+    movements.filter(({ productId }) => known.has(productId)),
+  );
 }
 
 export async function updateSale(

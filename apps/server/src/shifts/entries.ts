@@ -13,8 +13,12 @@ import { answersFor, demandBusiness, loadShifts, type ShiftRow } from './access'
 import { withdrawSale } from '../sales/paybacks';
 import { declined, forbiddenVerdict, keepStray } from '../sales/strays';
 
-/** False when the id is already held by a different movement. */
-async function storeCash(actor: Actor, shift: ShiftRow, entry: CashMovement): Promise<boolean> {
+/** Returns the stored movement, or nothing when its id is already held by a different one. */
+async function storeCash(
+  actor: Actor,
+  shift: ShiftRow,
+  entry: CashMovement,
+): Promise<{ late: number } | undefined> {
   const { db, tenantId } = actor;
   const { id, shiftId, direction, amount, reason } = entry;
   const row = {
@@ -31,11 +35,11 @@ async function storeCash(actor: Actor, shift: ShiftRow, entry: CashMovement): Pr
     .values({ ...row, late: flag(shift.status === 'closed') })
     .onConflict((clash) => clash.doNothing())
     .execute();
-  return !!(await db
+  return db
     .selectFrom('cashMovements')
-    .select('id')
+    .select('late')
     .where((eb) => eb.and(row))
-    .executeTakeFirst());
+    .executeTakeFirst();
 }
 
 async function storeCancellation(actor: Actor, entry: Cancellation): Promise<void> {
@@ -64,15 +68,14 @@ async function storeEntry(actor: Actor, sent: unknown): Promise<Verdict> {
   if (!shift && entry.kind === 'cash') return keepStray(actor, sent, declined('unknown_shift'));
   if (shift && !answersFor(actor, shift)) return forbiddenVerdict(entry.id);
 
+  let late = shift?.status === 'closed';
   if (shift && entry.kind === 'cancellation') await storeCancellation(actor, entry);
-  if (shift && entry.kind === 'cash' && !(await storeCash(actor, shift, entry))) {
-    return keepStray(actor, sent, declined('id_reused'));
+  if (shift && entry.kind === 'cash') {
+    const stored = await storeCash(actor, shift, entry);
+    if (!stored) return keepStray(actor, sent, declined('id_reused'));
+    late = stored.late === 1;
   }
-  return {
-    id: entry.id,
-    status: 'synced',
-    flags: shift?.status === 'closed' ? ['late_arrival'] : [],
-  };
+  return { id: entry.id, status: 'synced', flags: late ? ['late_arrival'] : [] };
 }
 
 export function storeEntries(actor: Actor, entries: unknown[]): Promise<Verdict[]> {

@@ -51,6 +51,7 @@ async function recordsOf({ db, tenantId }: Actor, shiftId: string) {
 
 export async function reportOn(actor: Actor, shift: ShiftRow): Promise<ShiftReport> {
   const { sales, paybacks, movements, cancellations } = await recordsOf(actor, shift.id);
+  const receipted = new Set(sales.map((sale) => sale.receiptNumber));
   const accepted = sales.filter((sale) => sale.status === 'synced');
   const paidBack = (kind: Payback['kind']): ShiftReport['refunds'] =>
     tally(
@@ -106,9 +107,11 @@ export async function reportOn(actor: Actor, shift: ShiftRow): Promise<ShiftRepo
             repeated,
           }));
       }),
-    unusedNumbers: cancellations.map(({ sequence, cause }) => ({
-      receiptNumber: receiptNumber(shift.code, sequence),
-      cause,
-    })),
+    unusedNumbers: cancellations
+      .map(({ sequence, cause }) => ({
+        receiptNumber: receiptNumber(shift.code, sequence),
+        cause,
+      }))
+      .filter((unused) => !receipted.has(unused.receiptNumber)),
   };
 }

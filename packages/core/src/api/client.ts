@@ -101,7 +101,7 @@ export function readAnswer(route: Endpoint, body: unknown): unknown {
 }
 
 export interface Client {
-  /** Sends a prepared request. The answer is not checked. */
+  /** Sends a prepared request. The answer is checked only for being an object or a file. */
   send(request: WireRequest): Promise<Result<unknown, Failure>>;
   attempt<E extends Endpoint>(route: E, input: InputOf<E>): Promise<Result<AnswerOf<E>, Failure>>;
   /** Like `attempt`, but throws an `ApiError`. */
@@ -109,19 +109,24 @@ export interface Client {
 }
 
 export function createClient(wire: Wire, onFailure?: (failure: Failure) => void): Client {
-  async function send(request: WireRequest): Promise<Result<unknown, Failure>> {
-    const reply = await wire(request);
-    if (typeof reply !== 'string' && reply.status < 300) return ok(reply.body);
-    const failure = typeof reply === 'string' ? { kind: reply } : failureOf(reply);
+  function failed(failure: Failure): Result<never, Failure> {
     onFailure?.(failure);
     return fail(failure);
+  }
+
+  async function send(request: WireRequest): Promise<Result<unknown, Failure>> {
+    const reply = await wire(request);
+    if (typeof reply === 'string') return failed({ kind: reply });
+    if (reply.status >= 300) return failed(failureOf(reply));
+    const ours = typeof reply.body === 'object' && reply.body !== null;
+    return ours ? ok(reply.body) : failed({ kind: 'unreadable' });
   }
 
   const attempt: Client['attempt'] = async (route, input) => {
     const reply = await send(toRequest(route, input));
     if (!reply.ok) return reply;
     const answer = readAnswer(route, reply.value);
-    return answer === undefined ? fail({ kind: 'unreadable' }) : ok(answer);
+    return answer === undefined ? failed({ kind: 'unreadable' }) : ok(answer);
   };
 
   const call: Client['call'] = async (route, input) => {

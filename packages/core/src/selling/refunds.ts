@@ -46,7 +46,7 @@ export function priceRefund(
     refunded.set(index, after);
 
     const share = (whole: number): number => scale(whole, after, sold) - scale(whole, before, sold);
-    priced.lines.push({ index, qty, amount: share(lineTotal(line)) });
+    priced.lines.push({ index, qty, amount: share(Math.max(0, lineTotal(line))) });
     for (const [productId, milli] of stockUnits([line]))
       addTo(priced.units, productId, share(milli));
   }
