@@ -63,6 +63,14 @@ const oneOf =
     return option ? ok(option) : fail(`Use one of: ${options.join(', ')}.`);
   };
 
+/** Typed at a till, `1.200` is a weight. In a file it may as well be twelve hundred. */
+const stock: Reader<string> = (text) =>
+  /^[1-9]\d{0,2}[.,]\d{3}$/.test(text)
+    ? fail(
+        `It could be read two ways. Write ${text.replace(/\D/, '')}, or ${text}0 for the decimal.`,
+      )
+    : parseQuantity(text);
+
 function readRow(
   { number, cells }: SheetRow<Column>,
   money: Currency,
@@ -87,7 +95,7 @@ function readRow(
     taxRate: given('tax_percent', parsePercent),
     category: given('category', oneOf(category.options)),
     tracking: given('tracking', oneOf(tracking.options)),
-    stockMilli: toMilli(given('stock', parseQuantity) ?? '0'),
+    stockMilli: toMilli(given('stock', stock) ?? '0'),
   };
   if (sku === undefined || name === undefined || price === undefined) return undefined;
   return { number, sku, name, price, ...rest };

@@ -53,6 +53,7 @@ test.each([
   ['sku,name,price\nA,Tea,5\nB,"Rice,6\nC,Salt,7', 'after row 2 has a misplaced quotation mark'],
   ['sku,name,cost\nA,Tea,5', 'Missing: price.'],
   ['sku,name,price,Price\nA,Tea,5,6', 'names the column price twice'],
+  ['sku;name;price;stock\nA;Tea;5;1.200', 'Write 1200, or 1.2000 for the decimal.'],
   ['sku,name,price\n', 'no rows'],
 ])('refuses %j', (text, message) => {
   expect(() => read(text)).toThrow(message);
@@ -68,7 +69,7 @@ test('refuses a file that is too large, too long or not UTF-8', () => {
 
 test('opening stock goes to the first store or the named location, once', async () => {
   const { shop, load, levels, dump } = await openShop();
-  const file = 'sku,name,price,stock,colour\nNEW,Tea,5,2.5,green';
+  const file = 'sku,name,price,stock,colour\nNEW,Tea,5,2.5000,green';
   expect(await load(file)).toMatchObject({ added: 1, stocked: 1, ignoredColumns: ['colour'] });
   const before = await dump();
   expect(await load(file)).toMatchObject({ added: 0, unchanged: 1, stocked: 0, alreadyStocked: 1 });
