@@ -51,7 +51,7 @@ export default defineConfig([
     '**/dist',
     '**/.expo',
     '**/expo-env.d.ts',
-    'apps/mobile/{android,ios,public/vendor}',
+    'apps/mobile/{android,ios}',
     'test-results',
   ]),
   expo,

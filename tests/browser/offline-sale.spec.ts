@@ -1,15 +1,8 @@
-import { test as base, expect } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { openDemo, press, scan, signIn, startShift } from '../harness/browser';
+import { press, scan, signIn, startShift } from '../harness/browser';
 import { groceries } from '../harness/data';
-
-const test = base.extend({
-  async demo({ browserName: _ }, use) {
-    const demo = await openDemo();
-    await use(demo);
-    await demo.close();
-  },
-});
+import { test } from '../harness/demo-test';
 
 async function salesOnServer(demo) {
   const { liveShift } = (await demo.asManager('/registers')).items[0];
@@ -100,4 +93,47 @@ test('a failed device write shows no receipt and keeps the cart', async ({ demo 
   await press(page, 'Exact');
   await expect(page.getByText('Change due')).toBeVisible();
   expect(await salesOnServer(demo)).toMatchObject([{ total: 6500 }]);
+});
+
+test('a form offers its draft after a reload, and Hide amounts masks the till', async ({
+  demo,
+}) => {
+  const page = await demo.launch();
+  await page.goto(demo.url);
+  await signIn(page);
+  await press(page, 'Sunrise Mini-Market, cashier');
+  await page.getByRole('radio', { name: 'Till 1' }).click();
+  await page.getByLabel('Opening float').fill('750');
+  const drafts = () =>
+    page.evaluate(
+      () => Object.keys(localStorage).filter((key) => key.includes('prepare-shift')).length,
+    );
+  await expect.poll(drafts).toBe(1);
+  await page.reload();
+  await press(page, 'Restore');
+  await expect(page.getByLabel('Opening float')).toHaveValue('750');
+  await press(page, 'Prepare shift');
+  await expect(page.getByText('KES 65.00')).toBeVisible();
+  await expect.poll(drafts).toBe(0);
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('switch').click();
+  await page.getByRole('tab', { name: 'POS' }).click();
+  await expect(page.getByText('••••').first()).toBeVisible();
+  await expect(page.getByText('KES')).toHaveCount(0);
+});
+
+test('the chosen sale stays open when a tablet turns, and the list filters by day', async ({
+  demo,
+}) => {
+  const page = await demo.launch({ viewport: { width: 960, height: 580 } });
+  await startShift(page, demo.url);
+  for (const name of ['Add Bread 400 g', 'Pay', 'Exact', 'New sale', 'Sync centre, 0 unsynced'])
+    await press(page, name);
+  await page.getByText('Synced', { exact: true }).click();
+  await page.getByLabel('Show one day').fill('2020-01-01');
+  await expect(page.getByText('Nothing was sold that day.')).toBeVisible();
+  await page.setViewportSize({ width: 580, height: 960 });
+  await expect(page.getByText('1 × Bread 400 g')).toBeVisible();
+  await expect(page.getByLabel('Show one day')).toBeHidden();
 });

@@ -48,6 +48,8 @@ export async function openDemo() {
 
   return {
     url,
+    data,
+    headers,
     asManager: (path, body) => call(path, headers, body),
     importProducts(products) {
       const file = join(folder, 'products.csv');

@@ -1,6 +1,7 @@
 import { Cart } from './cart';
 import { Catalogue } from './catalogue';
 import { TrustedClock } from './clock';
+import { closeShift } from './closing';
 import { Ledger } from './ledger';
 import { prepare } from './preparation';
 import { hasReceipt, type ShiftRecord } from './records';
@@ -9,10 +10,10 @@ import { Sync } from './sync';
 
 import type { Parts } from './parts';
 import type { Ports } from './ports';
-import type { Refusal } from '@companion/core';
+import type { Refusal, Result } from '@companion/core';
 
 export type * from './ports';
-export { readStored, type SaleRecord } from './records';
+export { hasReceipt, readStored, type SaleRecord } from './records';
 export type { Checkout } from './selling';
 
 export interface Till extends Pick<Parts, 'ledger' | 'catalogue' | 'cart'> {
@@ -22,6 +23,7 @@ export interface Till extends Pick<Parts, 'ledger' | 'catalogue' | 'cart'> {
     request: ShiftRecord['request'],
     progress?: (share: number) => void,
   ): Promise<Refusal | undefined>;
+  close(countedCash: number): Promise<Result<string, Refusal>>;
   subscribe(listener: () => void): () => void;
 }
 
@@ -41,12 +43,14 @@ export async function openTill(ports: Ports): Promise<Till> {
   const clock = new TrustedClock(ports.time, ledger.clock);
   const parts: Parts = { ports, ledger, catalogue, cart, clock, changed };
   const sync = new Sync(parts);
+  const selling = new Selling(parts, sync);
   return {
     ledger,
     catalogue,
     cart,
     sync,
-    selling: new Selling(parts, sync),
+    selling,
+    close: (countedCash) => selling.alone(() => closeShift(parts, sync, countedCash)),
     async prepare(request, progress) {
       const refusal = await prepare(parts, request, progress);
       if (!refusal) sync.setOnline(true);

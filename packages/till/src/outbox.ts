@@ -6,12 +6,11 @@ import {
   shiftsApi,
   type Failure,
   type Verdict,
-} from '@companion/core';
+ Client } from '@companion/core';
 
 import { hasReceipt, type SaleRecord } from './records';
 
 import type { Ledger } from './ledger';
-import type { Client } from '@companion/core';
 
 const FAILURES_ALLOWED = 5;
 const LINES_AT_ONCE = 2000;

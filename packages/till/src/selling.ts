@@ -145,7 +145,8 @@ export class Selling {
       : checkOfflineSale(ledger.shift.terms, ledger, lines, highWater);
   }
 
-  private async alone(work: () => Promise<Checkout>): Promise<Checkout> {
+  /** Runs one piece of work at a time, with the cart locked. */
+  async alone<Value>(work: () => Promise<Result<Value, Refusal>>): Promise<Result<Value, Refusal>> {
     if (this.busy) return fail({ code: 'sale_waiting' });
     this.busy = true;
     this.parts.changed();

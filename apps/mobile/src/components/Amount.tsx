@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useWorkspace } from '@/providers/workspace';
 import { useAmountsHidden } from '@/stores/session';
 
+import { Row } from './layout/Card';
 import { Text, type Props } from './Text';
 
 /** Writes amounts into messages and labels, honouring Hide amounts. */
@@ -26,5 +27,22 @@ export function Amount({ value, ...text }: Props & { value: number }) {
     >
       {masked ? '••••' : formatAmount(value, tenant)}
     </Text>
+  );
+}
+
+export function AmountLine({
+  label,
+  value,
+  size = 'small',
+}: {
+  label: string;
+  value: number;
+  size?: Props['size'];
+}) {
+  return (
+    <Row>
+      <Text size={size}>{label}</Text>
+      <Amount size={size} value={value} />
+    </Row>
   );
 }

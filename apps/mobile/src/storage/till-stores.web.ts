@@ -31,10 +31,17 @@ export async function openTillStores(scope: string): Promise<Pick<Ports, 'journa
   return {
     journal: {
       async commit(rows) {
-        const { store, done } = journal.transaction('records', 'readwrite', {
-          durability: 'strict',
+        const writing = journal.transaction('records', 'readwrite', { durability: 'strict' });
+        // A put that throws before it is queued would leave the others to commit.
+        const puts = rows.map(async (row) => {
+          try {
+            return writing.store.put(row);
+          } catch (error) {
+            writing.abort();
+            throw error;
+          }
         });
-        await Promise.all([done, ...rows.map(async (row) => store.put(row))]);
+        await Promise.all([...puts, writing.done]);
       },
       get: (id) => journal.get('records', id),
       open: () => journal.getAllFromIndex('records', 'open', 1),

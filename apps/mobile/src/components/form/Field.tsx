@@ -5,25 +5,52 @@ import { useColours } from '@/theme';
 
 import { Text } from '../Text';
 
+import type { PropsWithChildren } from 'react';
+
+export function useInputLook() {
+  const { border, card, text } = useColours();
+  return {
+    minHeight: 48,
+    paddingLeft: 12,
+    paddingRight: 12,
+    fontSize: 16,
+    borderRadius: 12,
+    borderWidth: 1,
+    borderColor: border,
+    backgroundColor: card,
+    color: text,
+  };
+}
+
 export function Input(props: TextInputProps) {
-  const colours = useColours();
   return (
     <TextInput
       autoCapitalize="none"
       autoCorrect={false}
-      placeholderTextColor={colours.quiet}
-      style={{
-        minHeight: 48,
-        paddingHorizontal: 12,
-        fontSize: 16,
-        borderRadius: 12,
-        borderWidth: 1,
-        borderColor: colours.border,
-        backgroundColor: colours.card,
-        color: colours.text,
-      }}
+      placeholderTextColor={useColours().quiet}
+      style={useInputLook()}
       {...props}
     />
+  );
+}
+
+export function Labelled({
+  label,
+  error,
+  children,
+}: PropsWithChildren<{ label: string; error?: string }>) {
+  return (
+    <View style={{ gap: 4 }}>
+      <Text size="small" colour="quiet">
+        {label}
+      </Text>
+      {children}
+      {!!error && (
+        <Text size="small" colour="bad" role="alert">
+          {error}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -41,16 +68,8 @@ export function Field<Values extends FieldValues, Output>({
 }: Props<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
   return (
-    <View style={{ gap: 4 }}>
-      <Text size="small" colour="quiet">
-        {label}
-      </Text>
+    <Labelled label={label} error={fieldState.error?.message}>
       <Input aria-label={label} value={field.value} onChangeText={field.onChange} {...input} />
-      {fieldState.error && (
-        <Text size="small" colour="bad" role="alert">
-          {fieldState.error.message}
-        </Text>
-      )}
-    </View>
+    </Labelled>
   );
 }

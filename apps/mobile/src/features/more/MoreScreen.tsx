@@ -3,6 +3,7 @@ import { Switch } from 'react-native';
 import { Card, Row } from '@/components/layout/Card';
 import { Page } from '@/components/layout/Page';
 import { Text } from '@/components/Text';
+import { CloseShift } from '@/features/pos';
 import { useWorkspace } from '@/providers/workspace';
 import { setAmountsHidden, useAmountsHidden } from '@/stores/session';
 
@@ -11,6 +12,7 @@ export function MoreScreen() {
   const hidden = useAmountsHidden();
   return (
     <Page title="More">
+      <CloseShift />
       <Card>
         <Row>
           <Text>Hide amounts</Text>

@@ -62,7 +62,15 @@ export function PosScreen() {
 
   if (!can(membership, 'pos.sell'))
     return <Empty icon="lock-closed-outline" message={NO_PERMISSION} />;
-  if (typeof step === 'object') return <Receipt record={step} next={() => go('products')} />;
+  if (typeof step === 'object') {
+    return (
+      <Page title="Change due">
+        <Amount size="figure" value={step.sale.change} />
+        <Button label="New sale" onPress={() => go('products')} />
+        <Receipt record={step} />
+      </Page>
+    );
+  }
   if (unconfirmed) {
     return (
       <Page title="The last sale was not confirmed">

@@ -1,8 +1,7 @@
 import { describeRefusal, shiftsApi } from '@companion/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { ActivityIndicator } from 'react-native';
 import { z } from 'zod';
 
@@ -11,11 +10,14 @@ import { Empty } from '@/components/feedback/Empty';
 import { Notice, Pill } from '@/components/feedback/Notice';
 import { amountText } from '@/components/form/amount-text';
 import { Field } from '@/components/form/Field';
+import { useDraftForm } from '@/components/form/use-draft-form';
 import { Card, Row } from '@/components/layout/Card';
 import { Page } from '@/components/layout/Page';
 import { Text } from '@/components/Text';
 import { apiFor } from '@/providers/connection';
 import { useTill, useWorkspace } from '@/providers/workspace';
+
+import { ForceClose } from './ForceClose';
 
 export function PrepareShift() {
   const { membership, till } = useWorkspace();
@@ -27,23 +29,24 @@ export function PrepareShift() {
     queryKey: [membership.id, 'registers'],
     queryFn: () => apiFor(membership).call(shiftsApi.registers, { query: { limit: 200 } }),
   });
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(
-      z.object({
-        registerId: z.string().min(1, 'Choose a register.'),
-        openingFloat: amountText(tenant),
-      }),
-    ),
-    defaultValues: { registerId: '', openingFloat: '' },
-  });
+  const { control, submit, restoreOffer } = useDraftForm(
+    'prepare-shift',
+    z.object({
+      registerId: z.string().min(1, 'Choose a register.'),
+      openingFloat: amountText(tenant),
+    }),
+    { registerId: '', openingFloat: '' },
+  );
   const { field: chosen, fieldState } = useController({ control, name: 'registerId' });
+  const inUse = registers.data?.items.find(({ id }) => id === chosen.value)?.liveShift;
 
-  async function prepare(request: NonNullable<typeof interrupted>): Promise<void> {
+  async function prepare(request: NonNullable<typeof interrupted>): Promise<boolean> {
     setProblem(undefined);
     setProgress(0);
     const refusal = await till.prepare(request, setProgress);
     setProgress(undefined);
     setProblem(refusal && describeRefusal(refusal));
+    return !refusal;
   }
 
   if (interrupted) {
@@ -62,6 +65,7 @@ export function PrepareShift() {
   return (
     <Page title="Prepare a shift">
       <Text colour="quiet">Choose your register while you have a connection.</Text>
+      {restoreOffer}
       {registers.isPending && <ActivityIndicator aria-label="Loading registers" />}
       {registers.error && (
         <Empty
@@ -97,14 +101,24 @@ export function PrepareShift() {
           </Text>
         </Card>
       ))}
-      <Field
-        control={control}
-        name="openingFloat"
-        label={`Opening float (${tenant.currency})`}
-        inputMode="decimal"
-      />
-      <Notice>{fieldState.error?.message ?? problem}</Notice>
-      <Button label="Prepare shift" busy={progress !== undefined} onPress={handleSubmit(prepare)} />
+      {inUse ? (
+        <ForceClose key={inUse.id} shift={inUse} closed={registers.refetch} />
+      ) : (
+        <>
+          <Field
+            control={control}
+            name="openingFloat"
+            label={`Opening float (${tenant.currency})`}
+            inputMode="decimal"
+          />
+          <Notice>{fieldState.error?.message ?? problem}</Notice>
+          <Button
+            label="Prepare shift"
+            busy={progress !== undefined}
+            onPress={() => submit(prepare)}
+          />
+        </>
+      )}
     </Page>
   );
 }

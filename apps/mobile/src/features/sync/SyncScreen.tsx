@@ -1,16 +1,18 @@
-import { formatMoment, plural, sentenceCase } from '@companion/core';
+import { businessDay, formatMoment, plural, sentenceCase } from '@companion/core';
+import { hasReceipt, type SaleRecord, type Till } from '@companion/till';
 import { useEffect, useState } from 'react';
 
 import { Amount } from '@/components/Amount';
 import { Button } from '@/components/Button';
 import { Empty } from '@/components/feedback/Empty';
 import { Notice, Pill } from '@/components/feedback/Notice';
+import { DateField } from '@/components/form/DateField';
 import { Card, Row } from '@/components/layout/Card';
+import { ListDetail } from '@/components/layout/ListDetail';
 import { Page } from '@/components/layout/Page';
 import { Text } from '@/components/Text';
+import { Receipt } from '@/features/pos';
 import { useTill, useWorkspace } from '@/providers/workspace';
-
-import type { SaleRecord, Till } from '@companion/till';
 
 const SHOWN = 50;
 const TONES = {
@@ -34,12 +36,17 @@ function listed({ ledger }: Till): SaleRecord[] {
   );
 }
 
-export function SyncScreen() {
+function SyncList({ chosen, choose }: { chosen?: string; choose: (id: string) => void }) {
   const { till, membership } = useWorkspace();
   const unsynced = useTill(({ ledger }) => ledger.queued.size);
   const damaged = useTill(({ ledger }) => ledger.damaged.size);
-  const [records, setRecords] = useState(() => listed(till));
+  const [all, setRecords] = useState(() => listed(till));
   const [shown, setShown] = useState(SHOWN);
+  const [day, setDay] = useState('');
+  const { timeZone } = membership.tenant;
+  const records = day
+    ? all.filter(({ sale }) => businessDay(sale.createdAt, timeZone) === day)
+    : all;
   useEffect(() => till.subscribe(() => setRecords(listed(till))), [till]);
 
   return (
@@ -51,11 +58,16 @@ export function SyncScreen() {
         <Notice>{`${plural(damaged, 'record')} on this device could not be read. Nothing was deleted.`}</Notice>
       )}
       {unsynced > 0 && <Button label="Retry all" onPress={() => till.sync.run()} />}
+      {all.length > 0 && <DateField label="Show one day" value={day} onChange={setDay} />}
+      {!!day && <Button outlined label="Show all days" onPress={() => setDay('')} />}
       {records.length === 0 && (
-        <Empty icon="cloud-done-outline" message="Nothing to sync yet – make a sale." />
+        <Empty
+          icon="cloud-done-outline"
+          message={day ? 'Nothing was sold that day.' : 'Nothing to sync yet – make a sale.'}
+        />
       )}
       {records.slice(0, shown).map((record) => (
-        <Card key={record.id}>
+        <Card key={record.id} selected={record.id === chosen} onPress={() => choose(record.id)}>
           <Row>
             <Text size="strong">
               {record.state === 'cancelled' || record.state === 'refused'
@@ -67,7 +79,7 @@ export function SyncScreen() {
           </Row>
           <Row>
             <Text size="small" colour="quiet">
-              {formatMoment(record.sale.createdAt, membership.tenant.timeZone)}
+              {formatMoment(record.sale.createdAt, timeZone)}
             </Text>
             <Pill tone={TONES[statusOf(record)]}>{sentenceCase(statusOf(record))}</Pill>
           </Row>
@@ -78,5 +90,26 @@ export function SyncScreen() {
         <Button outlined label="Show more" onPress={() => setShown(shown + SHOWN)} />
       )}
     </Page>
+  );
+}
+
+function SyncDetail({ id }: { id: string }) {
+  const record = useTill(({ ledger }) => ledger.sales.get(id));
+  if (!record || !hasReceipt(record))
+    return <Empty icon="receipt-outline" message="This sale has no receipt." />;
+  return (
+    <Page title="Receipt (copy)">
+      <Receipt record={record} />
+    </Page>
+  );
+}
+
+export function SyncScreen() {
+  return (
+    <ListDetail
+      hint="Choose a sale to see its receipt."
+      list={(chosen, choose) => <SyncList chosen={chosen} choose={choose} />}
+      detail={(id) => <SyncDetail id={id} />}
+    />
   );
 }
