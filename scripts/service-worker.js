@@ -1,4 +1,4 @@
-/* global FILES, VERSION, self, caches */
+/* global FILES, VERSION */
 
 // Keeps one whole build, so that the app opens with no network. The API is never cached.
 self.addEventListener('install', (event) => {

@@ -3,7 +3,7 @@ import 'fake-indexeddb/auto';
 import Sqlite from 'better-sqlite3';
 import { describe, expect, test, vi } from 'vitest';
 
-import * as phone from '../apps/mobile/src/storage/till-stores';
+import * as phone from '../apps/mobile/src/storage/till-stores.ts';
 import * as browser from '../apps/mobile/src/storage/till-stores.web';
 
 // The phone's own SQL runs on better-sqlite3, behind the few calls that it makes of expo-sqlite.

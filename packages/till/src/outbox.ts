@@ -6,7 +6,8 @@ import {
   shiftsApi,
   type Failure,
   type Verdict,
- Client } from '@companion/core';
+  Client,
+} from '@companion/core';
 
 import { hasReceipt, type SaleRecord } from './records';
 

@@ -32,7 +32,7 @@ async function openDatabase(name: string, schema: string) {
 export async function openTillStores(scope: string): Promise<Pick<Ports, 'journal' | 'pages'>> {
   const journal = await openDatabase(
     `${scope}.journal`,
-    `create table if not exists records (id text primary key, shiftId text not null, open integer not null, body text not null);
+    `create table if not exists records (id text not null primary key, shiftId text not null, open integer not null, body text not null);
      create index if not exists of_shift on records (shiftId);
      create index if not exists still_open on records (open);`,
   );

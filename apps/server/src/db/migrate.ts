@@ -1,4 +1,4 @@
-import { Migrator, type Kysely } from 'kysely';
+import { Migrator, sql, type Kysely } from 'kysely';
 
 import { accountsAndTill } from './migrations/0001-accounts-and-till';
 import { office } from './migrations/0002-office';
@@ -19,7 +19,16 @@ export async function migrate({ db, engine }: Database): Promise<void> {
       { up: (connection: Kysely<unknown>) => build(createBuilder(connection, engine)) },
     ]),
   );
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  // Unless told which schema, Kysely takes another schema's migration tables for its own.
+  const schema =
+    engine === 'postgres'
+      ? await sql<{ name: string }>`select current_schema() as name`.execute(db)
+      : undefined;
+  const migrator = new Migrator({
+    db,
+    migrationTableSchema: schema?.rows[0]?.name,
+    provider: { getMigrations: async () => migrations },
+  });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;
 }

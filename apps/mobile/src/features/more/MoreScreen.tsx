@@ -6,10 +6,12 @@ import { Text } from '@/components/Text';
 import { CloseShift } from '@/features/pos';
 import { useWorkspace } from '@/providers/workspace';
 import { setAmountsHidden, useAmountsHidden } from '@/stores/session';
+import { useColours } from '@/theme';
 
 export function MoreScreen() {
   const { userId } = useWorkspace().membership;
   const hidden = useAmountsHidden();
+  const colours = useColours();
   return (
     <Page title="More">
       <CloseShift />
@@ -17,6 +19,7 @@ export function MoreScreen() {
         <Row>
           <Text>Hide amounts</Text>
           <Switch
+            trackColor={{ false: colours.quiet, true: colours.action }}
             aria-label="Hide amounts"
             value={hidden}
             onValueChange={(on) => setAmountsHidden(userId, on)}
