@@ -18,13 +18,34 @@ import type { Ports } from './ports';
 const PAGE_SIZE = 1000;
 const position = z.object({ v: z.literal(1), revision: z.int(), epoch: z.string() });
 
+/** Products are stored as their values in this order, because a launch reads every byte. */
+const FIELDS = [
+  'id',
+  'sku',
+  'barcode',
+  'name',
+  'price',
+  'taxRate',
+  'comboItems',
+  'tracking',
+  'category',
+  'kind',
+] as const;
+const storedProduct = z
+  .array(z.unknown())
+  .transform((values): unknown => ({
+    ...Object.fromEntries(FIELDS.map((name, index) => [name, values[index]])),
+    archived: false,
+  }))
+  .pipe(product);
+
 /** A product as one line: folded text to search, exact codes, then its JSON. */
 function toEntry(item: Product): string {
   const codes = [item.id, fold(item.sku), fold(item.barcode ?? ''), ...gtinsOf(item.barcode ?? '')];
   return [
     fold(`${item.name} ${item.sku} ${item.barcode ?? ''}`),
     `\t${codes.join('\t')}\t`,
-    JSON.stringify(item),
+    JSON.stringify(FIELDS.map((name) => item[name])),
   ].join('\u001f');
 }
 
@@ -110,7 +131,7 @@ export class Catalogue {
     for (const page of this.pages)
       if (found.length < limit) found.push(...page.matches(column, words));
     return found.slice(0, limit).flatMap((json) => {
-      if (!this.parsed.has(json)) this.parsed.set(json, readStored(product, json));
+      if (!this.parsed.has(json)) this.parsed.set(json, readStored(storedProduct, json));
       return this.parsed.get(json) ?? [];
     });
   }

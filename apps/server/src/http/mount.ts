@@ -47,7 +47,9 @@ async function readBody(
   c: Context,
 ): Promise<{ raw: string | Uint8Array; body?: unknown }> {
   if (!body) return { raw: '' };
-  await (body === 'bytes' ? fileLimit : jsonLimit)(c, async () => undefined);
+  // The limiter builds a whole Request, which costs more than a sale. Node enforces a stated length.
+  const small = Number(c.req.header('Content-Length')) <= LIMITS.jsonBytes;
+  if (!small) await (body === 'bytes' ? fileLimit : jsonLimit)(c, async () => undefined);
   if (body === 'bytes') {
     const raw = new Uint8Array(await c.req.arrayBuffer());
     return { raw, body: raw };

@@ -85,6 +85,7 @@ export function ProductGrid({ report }: { report: (refusal?: Refusal) => void })
       <FlashList
         data={products}
         numColumns={columns}
+        drawDistance={60}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <Tile item={item} add={add} />}
         onEndReached={() => products.length === limit && setLimit(limit + STEP)}
