@@ -6,7 +6,7 @@ import {
   shiftsApi,
   type Failure,
   type Verdict,
-  Client,
+  type Client,
 } from '@companion/core';
 
 import { hasReceipt, type SaleRecord } from './records';

@@ -19,7 +19,8 @@ export class Sync {
 
   /** With `failedToo`, as on launch, reconnection and Retry all, failed items are tried again. */
   run(failedToo = true): Promise<void> {
-    this.round = this.round.then(() => (this.stopped ? undefined : this.once(failedToo)));
+    const next = (): Promise<void> | void => (this.stopped ? undefined : this.once(failedToo));
+    this.round = this.round.then(next, next);
     return this.round;
   }
 

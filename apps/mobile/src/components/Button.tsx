@@ -36,7 +36,7 @@ export function Button({ label, onPress, icon, outlined, disabled, busy }: Props
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        borderColor: outlined ? colours.border : colours.action,
+        borderColor: outlined ? colours.fieldBorder : colours.action,
         backgroundColor: outlined ? colours.card : colours.action,
         opacity: disabled ? 0.45 : pressed ? 0.75 : 1,
       })}

@@ -8,7 +8,7 @@ import { Text } from '../Text';
 import type { PropsWithChildren } from 'react';
 
 export function useInputLook() {
-  const { border, card, text } = useColours();
+  const { fieldBorder, card, text } = useColours();
   return {
     minHeight: 48,
     paddingLeft: 12,
@@ -16,7 +16,7 @@ export function useInputLook() {
     fontSize: 16,
     borderRadius: 12,
     borderWidth: 1,
-    borderColor: border,
+    borderColor: fieldBorder,
     backgroundColor: card,
     color: text,
   };
