@@ -1,7 +1,7 @@
 import {
   catalogueApi,
   chunks,
-  describeFailure,
+  refusalFor,
   fold,
   gtinsOf,
   product,
@@ -145,7 +145,7 @@ export class Catalogue {
         query: { after: revision },
       });
       if (!reply.ok) {
-        problem = { code: 'other', message: describeFailure(reply.problem) };
+        problem = refusalFor(reply.problem);
         break;
       }
       const restored = reply.value.epoch !== epoch && revision > 0;

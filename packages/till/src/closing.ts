@@ -1,5 +1,5 @@
 import {
-  describeFailure,
+  refusalFor,
   fail,
   ok,
   plural,
@@ -52,5 +52,5 @@ export async function closeShift(
       upload: 'pending',
     }));
   await ledger.commit(again);
-  return refused(describeFailure(reply.problem));
+  return fail(refusalFor(reply.problem));
 }

@@ -53,8 +53,9 @@ export class Ledger implements OfflineUsage {
     const { journal, mirror } = this.ports;
     const open = this.read(await journal.open());
     for (const record of open) if (record.kind !== 'sale') this.apply(record);
-    const ofShift = this.shift ? this.read(await journal.ofShift(this.shift.id)) : [];
-    for (const record of [...open, ...ofShift]) if (record.kind === 'sale') this.apply(record);
+    const rows = this.shift ? await journal.ofShift(this.shift.id) : [];
+    const settled = this.read(rows.filter((row) => !row.open));
+    for (const record of [...open, ...settled]) if (record.kind === 'sale') this.apply(record);
 
     const copied = new Set(mirror.getAllKeys());
     for (const record of this.sales.values())

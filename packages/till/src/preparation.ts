@@ -1,4 +1,4 @@
-import { describeFailure, isDefinite, shiftsApi, type Refusal } from '@companion/core';
+import { refusalFor, isDefinite, shiftsApi, type Refusal } from '@companion/core';
 
 import type { Parts } from './parts';
 import type { ShiftRecord } from './records';
@@ -24,7 +24,7 @@ export async function prepare(
   });
   if (!reply.ok) {
     if (isDefinite(reply.problem)) await ledger.commit([{ ...record, ended: true }]);
-    return { code: 'other', message: describeFailure(reply.problem) };
+    return refusalFor(reply.problem);
   }
   const { serverTime, ...terms } = reply.value;
   clock.contact(serverTime);

@@ -1,7 +1,7 @@
 import {
   changeFor,
   checkOfflineSale,
-  describeFailure,
+  refusalFor,
   fail,
   fromMilli,
   isDefinite,
@@ -173,10 +173,7 @@ export class Selling {
     if (reply.ok && reply.value.id === record.id)
       return this.issue({ ...record, state: 'synced', upload: 'done' });
     if (!reply.ok && isDefinite(reply.problem))
-      return this.withdraw(record, 'refused', {
-        code: 'other',
-        message: describeFailure(reply.problem),
-      });
+      return this.withdraw(record, 'refused', refusalFor(reply.problem));
     if (!reply.ok && isUnreachable(reply.problem)) this.sync.setOnline(false);
     return mayFallBack() ? this.completeLocally(record) : fail({ code: 'sale_waiting' });
   }

@@ -1,3 +1,4 @@
+import { describeFailure, type Failure } from '../api/client';
 import { LIMITS } from '../limits';
 
 /** For each refusal: the rule that was broken, and what the cashier can do about it. */
@@ -42,6 +43,11 @@ export type Refusal =
   | { code: 'allocation'; name: string; left: string }
   /** Already worded, by the server or for a failed request. */
   | { code: 'other'; message: string };
+
+export const refusalFor = (failure: Failure): Refusal => ({
+  code: 'other',
+  message: describeFailure(failure),
+});
 
 type ShowAmount = (minor: number) => string;
 
