@@ -58,6 +58,7 @@ export interface Tables extends OfficeTables {
     body: Json;
     createdAt: string;
   };
+  files: { id: string; tenantId: string; createdAt: string; bytes: Buffer };
   locations: {
     id: string;
     tenantId: string;

@@ -3,6 +3,7 @@ import { bodyLimit } from 'hono/body-limit';
 
 import { actAs } from '../auth/memberships';
 import { recognise } from '../auth/sessions';
+import { fileResponse } from '../files/response';
 import { found, invalid, Refused, validated } from '../refusal';
 import { digest, type Site } from '../site';
 import { addressOf } from './address';
@@ -86,6 +87,7 @@ export function mount(app: Pick<Hono, 'on'>, site: Site, { endpoint, handle }: R
           )
         : await run(caller);
 
+    if (answer instanceof Uint8Array) return fileResponse(answer);
     return new Response(JSON.stringify(answer), {
       headers: {
         'Content-Type': 'application/json',

@@ -89,6 +89,11 @@ async function accounts({ table }: Builder): Promise<void> {
 
 async function catalogue({ table }: Builder): Promise<void> {
   await table(
+    'files',
+    { id: 'text', tenantId: 'text', createdAt: 'text', bytes: 'bytes' },
+    { key: ['id'], references: [OF_TENANT] },
+  );
+  await table(
     'locations',
     { id: 'text', tenantId: 'text', name: 'text', type: 'text', number: 'int' },
     {
