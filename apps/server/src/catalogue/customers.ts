@@ -4,7 +4,7 @@ import { demand, type Actor } from '../auth/actor';
 import { matching, pageOf } from '../db/paging';
 import { found } from '../refusal';
 
-const EDITORS: Permission[] = ['invoice.draft', 'catalogue.manage'];
+const EDITORS: Permission[] = ['invoice.draft', 'pos.credit', 'catalogue.manage'];
 
 const customersOf = ({ db, tenantId }: Actor) =>
   db.selectFrom('customers').selectAll().where('tenantId', '=', tenantId);

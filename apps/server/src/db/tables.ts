@@ -162,12 +162,14 @@ export interface Tables extends OfficeTables {
     fingerprint: string;
     lines: Json;
     payments: Json;
+    customerId: string | null;
     total: number;
     change: number;
     tax: number;
     discount: number;
     cash: number;
     mobileMoney: number;
+    credit: number;
     createdOffline: Flag;
     createdAt: string;
     receivedAt: string;

@@ -18,6 +18,7 @@ import {
   judgeOffline,
   judgeOnline,
   maySellOnline,
+  onCredit,
   productIdsOf,
   withSnapshots,
 } from './judge';
@@ -61,13 +62,22 @@ async function loadContext(actor: Actor, sales: SaleUpload[]) {
         .where('tenantId', '=', tenantId)
         .where('id', 'in', some),
   );
-  return { products, usages, stored: byId(stored), cancelled };
+  const customers = await selectIn(
+    sales.filter(onCredit).flatMap((sale) => sale.customerId ?? []),
+    (some) =>
+      db
+        .selectFrom('customers')
+        .select('id')
+        .where('tenantId', '=', tenantId)
+        .where('id', 'in', some),
+  );
+  return { products, usages, stored: byId(stored), cancelled, customers: byId(customers) };
 }
 
 /** Judges each sale in order and stores the new ones together. Runs inside `write`. */
 async function place(actor: Actor, parsed: (SaleUpload | Refused)[]): Promise<Outcome[]> {
   const uploads = parsed.filter((item): item is SaleUpload => !(item instanceof Refused));
-  const { products, usages, stored, cancelled } = await loadContext(actor, uploads);
+  const { products, usages, stored, cancelled, customers } = await loadContext(actor, uploads);
   const fresh: NewSale[] = [];
 
   function judge(upload: SaleUpload): Outcome {
@@ -92,6 +102,8 @@ async function place(actor: Actor, parsed: (SaleUpload | Refused)[]): Promise<Ou
       if (!maySellOnline(actor, shift, sale)) return forbidden();
       const refusal = judgeOnline(sale, products, shift);
       if (refusal) return refused(refusal);
+      if (onCredit(sale) && !customers.has(sale.customerId ?? ''))
+        return refused({ code: 'customer_required' });
     }
     const flags = [
       ...catalogueFlags(sale, products),

@@ -43,6 +43,9 @@ export const productIdsOf = (sale: SaleUpload): string[] =>
     ...(line.comboItems ?? []).map((item) => item.productId),
   ]);
 
+export const onCredit = (sale: SaleUpload): boolean =>
+  sale.payments.some(({ method }) => method === 'credit');
+
 export function catalogueFlags(sale: RungSale, products: Products): string[] {
   const flags = new Set<string>();
   for (const line of sale.lines) {
@@ -69,6 +72,7 @@ export function judgeOffline(
   terms: OfflineTerms,
   usage: OfflineUsage,
 ): Refusal | undefined {
+  if (onCredit(sale)) return { code: 'credit_offline' };
   return (
     checkContents(sale, products) ??
     checkOfflineSale(terms, usage, sale.lines, Date.parse(sale.createdAt))
@@ -76,7 +80,9 @@ export function judgeOffline(
 }
 
 export const maySellOnline = (actor: Actor, shift: ShiftRow, sale: RungSale): boolean =>
-  maySell(actor, shift) && (discountTotal(sale.lines) === 0 || may(actor, 'pos.discount'));
+  maySell(actor, shift) &&
+  (discountTotal(sale.lines) === 0 || may(actor, 'pos.discount')) &&
+  (!onCredit(sale) || may(actor, 'pos.credit'));
 
 /** No receipt has been shown yet, so an online sale is held to today's catalogue. */
 export function judgeOnline(
@@ -85,6 +91,7 @@ export function judgeOnline(
   shift: ShiftRow,
 ): Refusal | undefined {
   if (shift.status === 'closed') return { code: 'shift_closed' };
+  if (onCredit(sale) && !sale.customerId) return { code: 'customer_required' };
   const wrong = checkContents(sale, products);
   return (
     wrong ?? (catalogueFlags(sale, products).length > 0 ? { code: 'price_changed' } : undefined)

@@ -15,6 +15,7 @@ import {
 import { moveKnownStock, stockTime, updateSale, type SaleRow } from './rows';
 import { demand, write, type Actor } from '../auth/actor';
 import { flag } from '../db/tables';
+import { releaseAccount } from '../invoices/credit-sales';
 import { conflict, found, invalid } from '../refusal';
 import { loadShifts, payingShift } from '../shifts/access';
 import { nowIso } from '../site';
@@ -79,6 +80,8 @@ export function refundSale(actor: Actor, id: string, request: RefundRequest): Pr
   return write(actor, async (inside) => {
     const { row, sale } = await acceptedSale(inside, id);
     const shift = await payingShift(inside, request.shiftId);
+    if (sale.customerId)
+      throw conflict('credit_sale', 'A credit sale took no money. Void it instead.');
     const { lines, units } = price(sale, request.lines);
     const amount = sumOf(lines, (line) => line.amount);
     // The lines of a sale that a manager accepted may add up to more than was paid.
@@ -119,6 +122,9 @@ export function voidSale(actor: Actor, id: string, reason: string): Promise<Sale
       throw conflict('already_reversed', 'This sale has already been refunded or voided.');
     if (!addsUp(sale))
       throw conflict('bad_totals', 'This sale does not add up. Refund it instead.');
+    if (sale.customerId && !(await releaseAccount(inside, id))) {
+      throw conflict('invoice_paid', "This sale's invoice has payments. Reverse them first.");
+    }
     const { lines, units } = price(
       sale,
       sale.lines.map(({ qty }, index) => ({ index, qty })),
@@ -160,7 +166,7 @@ export async function withdrawSale(
   const matches = row.shiftId === shiftId && row.sequence === sequence && !sale.createdOffline;
   if (!matches || row.status !== 'synced' || sale.flags.includes('cancelled_late')) return;
 
-  if (sale.paybacks.length > 0) {
+  if (sale.paybacks.length > 0 || (sale.customerId && !(await releaseAccount(actor, id)))) {
     await updateSale(actor, id, {
       flags: [...sale.flags, 'cancelled_late'].join(' '),
       review: 'waiting',

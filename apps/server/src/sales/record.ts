@@ -13,9 +13,11 @@ import {
   type RungSale,
 } from '@companion/core';
 
+import { onCredit } from './judge';
 import { saleMovements, type SaleRow } from './rows';
 import { insertRows, selectIn } from '../db/bulk';
 import { flag, type Row } from '../db/tables';
+import { chargeAccount } from '../invoices/credit-sales';
 import { nowIso } from '../site';
 import { moveStock } from '../stock/ledger';
 
@@ -56,12 +58,14 @@ export function newSale(
     fingerprint,
     lines: JSON.stringify(sale.lines),
     payments: JSON.stringify(sale.payments),
+    customerId: onCredit(sale) ? (sale.customerId ?? null) : null,
     total: sale.total,
     change: sale.change,
     tax: sound ? sumOf(sale.lines, lineTax) : 0,
     discount: discountTotal(sale.lines),
     cash: cashTaken(sale),
     mobileMoney: tendered(sale.payments, 'mobile_money'),
+    credit: tendered(sale.payments, 'credit'),
     createdOffline: flag(sale.createdOffline),
     createdAt: toIso(sale.createdAt),
     receivedAt: nowIso(actor),
@@ -126,4 +130,12 @@ export async function recordSales(actor: Actor, sales: NewSale[]): Promise<void>
     'sales',
     sales.map(({ row }) => row),
   );
+  for (const { sale, row } of accepted) {
+    if (row.customerId)
+      await chargeAccount(actor, {
+        ...sale,
+        customerId: row.customerId,
+        receiptNumber: row.receiptNumber,
+      });
+  }
 }

@@ -51,6 +51,7 @@ export async function toSales(actor: Actor, rows: SaleRow[]): Promise<Sale[]> {
     cashierName: row.cashierName,
     lines: JSON.parse(row.lines),
     payments: JSON.parse(row.payments),
+    customerId: row.customerId ?? undefined,
     total: row.total,
     change: row.change,
     createdOffline: row.createdOffline === 1,

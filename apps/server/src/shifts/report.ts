@@ -24,6 +24,7 @@ async function recordsOf({ db, tenantId }: Actor, shiftId: string) {
         'discount',
         'cash',
         'mobileMoney',
+        'credit',
       ])
       .where((eb) => eb.and(scope))
       .where('status', '!=', 'cancelled')
@@ -73,6 +74,7 @@ export async function reportOn(actor: Actor, shift: ShiftRow): Promise<ShiftRepo
     discountTotal: sumOf(accepted, (sale) => sale.discount),
     cashTotal,
     mobileMoneyTotal: sumOf(sales, (sale) => sale.mobileMoney),
+    creditTotal: sumOf(accepted, (sale) => sale.credit),
     rejected: tally(
       sales.filter((sale) => sale.status === 'rejected'),
       (sale) => sale.total,

@@ -42,7 +42,7 @@ export type SaleLine = z.infer<typeof saleLine>;
 
 /** A cash amount is what was handed over, before change. */
 export const tender = z.object({
-  method: z.enum(['cash', 'mobile_money']),
+  method: z.enum(['cash', 'mobile_money', 'credit']),
   amount,
   reference: text(64).optional(),
 });
@@ -60,6 +60,8 @@ export const saleUpload = z.object({
   change: amount,
   createdOffline: z.boolean(),
   createdAt: instant,
+  /** Who owes a credit sale. */
+  customerId: id.optional(),
 });
 export type SaleUpload = z.infer<typeof saleUpload>;
 
@@ -112,6 +114,8 @@ export type Payback = z.infer<typeof payback>;
 const sale = rungSale.extend({
   receiptNumber: z.string(),
   cashierName: z.string(),
+  /** What a credit sale issued. */
+  invoice: z.object({ id, number: z.string(), customerName: z.string() }).optional(),
   status: z.enum(['synced', 'rejected', 'cancelled']),
   reason: reason.optional(),
   flags: z.array(z.string()),

@@ -88,6 +88,7 @@ const shiftReport = z.object({
   /** Takings by tender include rejected sales: their money is in the drawer too. */
   cashTotal: z.number(),
   mobileMoneyTotal: z.number(),
+  creditTotal: z.number(),
   rejected: count,
   lateArrivals: count,
   refunds: count,

@@ -7,6 +7,9 @@ const WORDING = {
   offline_window: ["This is outside the shift's 12-hour offline window.", 'Reconnect to sell.'],
   clock_set_back: ["This device's clock was set back.", 'Reconnect to sell offline again.'],
   discount_not_allowed: ['This shift may not give discounts.', 'Remove the discount.'],
+  credit_offline: ['A credit sale needs a connection.', 'Take cash or mobile money instead.'],
+  credit_split: ['A credit sale cannot be split with other payments.', ''],
+  customer_required: ['A credit sale needs a customer.', 'Choose one.'],
   reference_required: ['Mobile money needs its reference.', 'Copy it from the confirmation.'],
   overpaid: ['Only cash gives change.', 'Record no more mobile money than is due.'],
   underpaid: ['The amount tendered is less than the total.', ''],
@@ -91,6 +94,6 @@ export const FLAG_MESSAGES: Record<string, string> = {
   stock_negative: 'It took stock below zero.',
   duplicate_reference: 'Its mobile-money reference is on another payment.',
   late_arrival: 'It arrived after its shift was closed.',
-  cancelled_late: 'The till cancelled it after it had been refunded or voided.',
+  cancelled_late: 'The till cancelled it after it had been refunded or paid.',
   kept_for_review: 'The server kept it as it was sent, for a manager.',
 };

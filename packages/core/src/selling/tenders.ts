@@ -20,9 +20,12 @@ export const referenceKeys = (tenders: readonly Tender[]): string[] =>
     method === 'mobile_money' ? [referenceKey(reference)] : [],
   );
 
-/** Cash must cover what mobile money leaves, and only cash gives change. */
+/** Cash must cover what mobile money leaves, only cash gives change, and credit stands alone. */
 export function changeFor(total: number, tenders: readonly Tender[]): Result<number, Refusal> {
   if (referenceKeys(tenders).includes('')) return fail({ code: 'reference_required' });
+  if (tenders.some(({ method }) => method === 'credit') && tenders.length > 1) {
+    return fail({ code: 'credit_split' });
+  }
   const paid = sumOf(tenders, (tender) => tender.amount);
   if (paid > LIMITS.amount) return fail({ code: 'too_large' });
   if (paid - tendered(tenders, 'cash') > total) return fail({ code: 'overpaid' });
