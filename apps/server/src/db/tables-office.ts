@@ -1,6 +1,24 @@
-/** Each of these holds at most one row, whose `id` is 1. */
 export interface OfficeTables {
+  /** Holds at most one row, whose `id` is 1. */
   setupLinks: { id: number; tokenHash: string; expiresAt: string };
-  /** Present only in a database that `companion demo` filled. */
+  /** Has its one row only in a database that `companion demo` filled. */
   demoMarks: { id: number; filledAt: string };
+  resetLinks: {
+    userId: string;
+    tokenHash: string;
+    expiresAt: string;
+    /** The owner who made it, or null when the server's operator did. */
+    issuedBy: string | null;
+  };
+  invitations: {
+    id: string;
+    tenantId: string;
+    email: string;
+    displayName: string;
+    /** An `Access`, as JSON. */
+    access: string;
+    tokenHash: string;
+    expiresAt: string;
+    issuedBy: string;
+  };
 }
