@@ -1,21 +1,19 @@
-import { atPermittedLocation, type Actor } from '../auth/actor';
+import { chunks } from '@companion/core';
+
 import { selectIn } from '../db/bulk';
 import { found, invalid } from '../refusal';
 import { nowIso } from '../site';
 import { named } from './named';
+import { ROWS_A_STEP } from './sheet';
 import { moveStock } from '../stock/ledger';
+import { permittedLocations } from '../stock/locations';
 
 import type { ProductRow } from './product-rows';
+import type { Actor } from '../auth/actor';
 
 /** The id of the location with this name, or else of the business's first store. */
 export async function openingLocation(actor: Actor, name?: string): Promise<string> {
-  const locations = await actor.db
-    .selectFrom('locations')
-    .select(['id', 'name', 'type'])
-    .where('tenantId', '=', actor.tenantId)
-    .where(atPermittedLocation(actor, 'id'))
-    .orderBy('number')
-    .execute();
+  const locations = await permittedLocations(actor).orderBy('number').execute();
   if (name !== undefined) return named(locations, name, 'location').id;
   const store = locations.find(({ type }) => type === 'store');
   if (!store)
@@ -52,12 +50,13 @@ export async function postOpeningStock(
   );
   const ids = new Map(products.map(({ sku, id }) => [sku, id]));
   const source = { locationId, kind: 'opening', sourceId: actor.newId(), at: nowIso(actor) };
-  await moveStock(
-    actor,
-    rows.map((row) => ({
-      ...source,
-      productId: found(ids.get(row.sku), 'product'),
-      milli: row.stockMilli,
-    })),
-  );
+  for (const some of chunks(rows, ROWS_A_STEP))
+    await moveStock(
+      actor,
+      some.map((row) => ({
+        ...source,
+        productId: found(ids.get(row.sku), 'product'),
+        milli: row.stockMilli,
+      })),
+    );
 }

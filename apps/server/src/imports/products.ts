@@ -1,14 +1,17 @@
-import { fromMilli, type Product } from '@companion/core';
+import { chunks, fromMilli, type Product } from '@companion/core';
 
 import { openingLocation, postOpeningStock, stockedSkus } from './opening-stock';
-import { cellProblem, refuseIfAny } from './problems';
 import { readProductRows, type ProductRow } from './product-rows';
+import { PREVIEW_ROWS, type Reading, type ReadOptions } from './reading';
+import { ROWS_A_STEP } from './sheet';
 import { demand, write, type Actor } from '../auth/actor';
 import { toProduct } from '../catalogue/products';
 import { saveProducts, type ProductChange } from '../catalogue/store';
 import { selectIn } from '../db/bulk';
 
-export interface ImportOptions {
+import type { Findings } from './problems';
+
+export interface ImportOptions extends ReadOptions {
   /** The name of the location that holds the opening stock. */
   location?: string;
   dryRun?: boolean;
@@ -21,13 +24,19 @@ export interface ImportSummary {
   stocked: number;
   alreadyStocked: number;
   ignoredColumns: string[];
+  notes: string[];
+}
+
+export interface ProductPreview extends ImportSummary, Findings {
+  /** The first rows, as they would be saved. `stock` is the opening stock that would be set. */
+  firstRows: (ProductChange & { row: number; stock: string | null })[];
 }
 
 const IMPORTED_FIELDS = ['name', 'price', 'barcode', 'taxRate', 'category', 'tracking'] as const;
 
 async function storedBySku(
   { db, tenantId }: Actor,
-  rows: ProductRow[],
+  rows: readonly ProductRow[],
 ): Promise<Map<string, Product>> {
   const stored = await selectIn(
     rows.map((row) => row.sku),
@@ -53,56 +62,77 @@ const merge = (row: ProductRow, stored?: Product): ProductChange => ({
   archived: stored?.archived,
 });
 
-/** Adds or updates products by SKU from a CSV file: all of its rows, or none. */
+/** What the rows would change. Problems that only the stored products reveal join the file's. */
+async function plan(actor: Actor, reading: Reading<ProductRow>, location?: string) {
+  const { rows, problems, ignoredColumns, notes } = reading;
+  const stored = await storedBySku(actor, rows);
+  const withStock = rows.filter((row) => row.stockMilli !== 0);
+  const locationId =
+    withStock.length > 0 || location !== undefined
+      ? await openingLocation(actor, location)
+      : undefined;
+  const stocked = locationId ? await stockedSkus(actor, locationId) : undefined;
+  const opening = withStock.filter((row) => !stocked?.has(row.sku));
+  for (const { number, sku, stockMilli } of opening) {
+    const cell = { row: number, column: 'stock', value: fromMilli(stockMilli) };
+    if (stored.get(sku)?.kind === 'combo')
+      problems.add({ ...cell, cause: 'A combo has no stock of its own. Leave it empty.' });
+    else if (stockMilli < 0) problems.add({ ...cell, cause: 'Opening stock cannot be negative.' });
+  }
+
+  // Unchanged products keep their revision, so tills do not download them again.
+  const changes = rows
+    .map((row) => merge(row, stored.get(row.sku)))
+    .filter((next) => IMPORTED_FIELDS.some((name) => next[name] !== stored.get(next.sku)?.[name]));
+  const added = rows.length - stored.size;
+  const summary: ImportSummary = {
+    added,
+    updated: changes.length - added,
+    unchanged: rows.length - changes.length,
+    stocked: opening.length,
+    alreadyStocked: withStock.length - opening.length,
+    ignoredColumns,
+    notes,
+  };
+  return { stored, changes, opening, locationId, summary };
+}
+
+/** What `importProducts` would do with a file. It throws only for one that cannot be read at all. */
+export async function previewProducts(
+  actor: Actor,
+  bytes: Uint8Array,
+  options: ImportOptions = {},
+): Promise<ProductPreview> {
+  demand(actor, 'catalogue.manage');
+  const reading = await readProductRows(bytes, actor.membership.tenant, options);
+  const { stored, opening, summary } = await plan(actor, reading, options.location);
+  const firstRows = reading.rows.slice(0, PREVIEW_ROWS).map((row) => ({
+    ...merge(row, stored.get(row.sku)),
+    row: row.number,
+    stock: opening.includes(row) ? fromMilli(row.stockMilli) : null,
+  }));
+  return { ...summary, ...reading.problems.findings(), firstRows };
+}
+
+/** Adds or updates products by SKU from a CSV or xlsx file: all of its rows, or none. */
 export async function importProducts(
   actor: Actor,
   bytes: Uint8Array,
-  { location, dryRun = false }: ImportOptions = {},
+  options: ImportOptions = {},
 ): Promise<ImportSummary> {
   demand(actor, 'catalogue.manage');
   // The file is read before the lock is taken, so that tills wait only for the writes.
-  const { rows, ignoredColumns } = readProductRows(bytes, actor.membership.tenant);
-  const withStock = rows.filter((row) => row.stockMilli > 0);
-
+  const reading = await readProductRows(bytes, actor.membership.tenant, options);
   return write(actor, async (inside) => {
-    const stored = await storedBySku(inside, rows);
-    refuseIfAny(
-      withStock
-        .filter((row) => stored.get(row.sku)?.kind === 'combo')
-        .map((row) =>
-          cellProblem(
-            row.number,
-            'stock',
-            fromMilli(row.stockMilli),
-            'A combo has no stock of its own. Leave it empty.',
-          ),
-        ),
-    );
-    const locationId =
-      withStock.length > 0 || location !== undefined
-        ? await openingLocation(inside, location)
-        : undefined;
-    const stocked = locationId ? await stockedSkus(inside, locationId) : undefined;
-    const opening = withStock.filter((row) => !stocked?.has(row.sku));
-
-    // Unchanged products keep their revision, so tills do not download them again.
-    const changes = rows
-      .map((row) => merge(row, stored.get(row.sku)))
-      .filter((next) =>
-        IMPORTED_FIELDS.some((name) => next[name] !== stored.get(next.sku)?.[name]),
-      );
-    if (!dryRun) {
-      await saveProducts(inside, changes);
-      if (locationId) await postOpeningStock(inside, locationId, opening);
+    const { changes, opening, locationId, summary } = await plan(inside, reading, options.location);
+    reading.problems.refuseIfAny();
+    if (options.dryRun) return summary;
+    let saved = 0;
+    for (const some of chunks(changes, ROWS_A_STEP)) {
+      await saveProducts(inside, some);
+      options.progress?.('saved', (saved += some.length), changes.length);
     }
-    const added = rows.length - stored.size;
-    return {
-      added,
-      updated: changes.length - added,
-      unchanged: rows.length - changes.length,
-      stocked: opening.length,
-      alreadyStocked: withStock.length - opening.length,
-      ignoredColumns,
-    };
+    if (locationId) await postOpeningStock(inside, locationId, opening);
+    return summary;
   });
 }

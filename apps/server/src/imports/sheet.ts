@@ -1,142 +1,125 @@
 import { fold, LIMITS } from '@companion/core';
-import { CsvError, parse, type Options } from 'csv-parse/sync';
 
 import { invalid } from '../refusal';
-import { cellProblem } from './problems';
+import { textOf, type Cell, type Grid, type Line } from './cells';
+import { csvGrids } from './csv';
+import { Problems } from './problems';
+import { xlsxGrids } from './xlsx';
 
-export interface Columns<Name extends string> {
-  required: readonly Name[];
-  optional: readonly Name[];
+export interface Column {
+  heading: string;
+  /** `Tax %` and `TAX PERCENT` are both `tax_percent`. */
+  name: string;
 }
 
-export interface SheetRow<Name extends string> {
-  /** As a spreadsheet numbers it: from 1, counting titles and empty rows. */
-  number: number;
-  cells: Partial<Record<Name, string>>;
+export interface Sheet {
+  columns: Column[];
+  rows: Line[];
+  /** Starts with the rows that do not fit the header, which are left out of `rows`. */
+  problems: Problems;
+  /** What the person should know about how the file was read. */
+  notes: Set<string>;
 }
 
-export interface Sheet<Name extends string> {
-  rows: SheetRow<Name>[];
-  ignoredColumns: string[];
-  /** Rows that do not fit the header. They are left out of `rows`. */
-  problems: string[];
+export interface Layout {
+  required: readonly string[];
+  /** Whether a column's cells are needed. The others are dropped as they are read. */
+  wants(name: string): boolean;
 }
 
-interface Line {
-  number: number;
-  values: string[];
-}
+/** Told how many rows have been read, and then saved, out of `total` once that is known. */
+export type Progress = (stage: 'read' | 'saved', rows: number, total?: number) => void;
 
-const DELIMITERS = [',', ';', '\t'];
+export const ROWS_A_STEP = 10_000;
 const HEADER_WITHIN = 50;
+const MAX_CELLS = 2_000_000;
 
-function decode(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw invalid('file', 'The file is not UTF-8 text. Save it as "CSV UTF-8" and try again.');
-  }
-}
-
-/** Hands each row that is not empty to `visit`. */
-function scan(text: string, options: Options, visit: (line: Line) => void): void {
-  let last = 0;
-  try {
-    parse(text, {
-      ...options,
-      record_delimiter: ['\r\n', '\n', '\r'],
-      relax_column_count: true,
-      skip_empty_lines: true,
-      on_record(record, context) {
-        last = context.records + context.empty_lines;
-        const values = record.map((value) => value.trim());
-        if (values.some(Boolean)) visit({ number: last, values });
-        return null;
-      },
-    });
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    throw invalid(
-      'file',
-      `The row after row ${last} has a misplaced quotation mark. Put the whole value in quotation marks, and double any inside it.`,
-    );
-  }
-}
-
-/** `Tax %` and `TAX PERCENT` both become `tax_percent`. */
 const columnName = (heading: string): string =>
   fold(heading.replace('%', ' percent'))
-    .replace(/[^a-z0-9]+/g, '_')
+    .replace(/[^\p{L}\p{N}]+/gu, '_')
     .replace(/^_|_$/g, '');
 
-/** The header is the first row that, split by some delimiter, names every required column. */
-function findHeader(text: string, required: readonly string[]): Line & { delimiter: string } {
+const tooMuch = (what: string): Error =>
+  invalid('file', `The file ${what}. Split it into smaller files.`);
+
+async function gridsOf(bytes: Uint8Array): Promise<Grid[]> {
+  if (bytes.length > LIMITS.fileBytes) throw tooMuch(`is over ${LIMITS.fileBytes / 2 ** 20} MB`);
+  const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  return buffer.toString('hex', 0, 4) === '504b0304' ? xlsxGrids(buffer) : csvGrids(buffer);
+}
+
+/** A grid's header is its first row that names every required column. */
+async function findHeaders(grids: Grid[], required: readonly string[]) {
+  const found: { grid: Grid; number: number; columns: Column[] }[] = [];
   let closest = required;
-  let header: (Line & { delimiter: string }) | undefined;
-  for (const delimiter of DELIMITERS) {
-    const lenient = {
-      delimiter,
-      to: HEADER_WITHIN,
-      relax_quotes: true,
-      skip_records_with_error: true,
-    };
-    scan(text, lenient, (line) => {
-      const names = line.values.map(columnName);
-      const missing = required.filter((name) => !names.includes(name));
+  for (const grid of grids) {
+    await grid.scan(({ number, values }) => {
+      if (found.at(-1)?.grid === grid) return;
+      const columns = Array.from(values, textOf).map((heading) => ({
+        heading,
+        name: columnName(heading),
+      }));
+      const missing = required.filter((name) => !columns.some((column) => column.name === name));
       if (missing.length < closest.length) closest = missing;
-      if (missing.length === 0) header ??= { ...line, delimiter };
-    });
-    if (header) return header;
+      if (missing.length === 0) found.push({ grid, number, columns });
+    }, HEADER_WITHIN);
   }
+  // Any delimiter finds a lone required column; the right one finds the most beside it.
+  if (!grids[0]?.name) found.sort((a, b) => b.columns.length - a.columns.length);
+  const [header, ...others] = found;
+  if (header) return { header, skipped: others.flatMap(({ grid }) => grid.name ?? []) };
   throw invalid(
     'file',
     `The file needs a header row that names ${required.join(', ')}. Missing: ${closest.join(', ')}.`,
   );
 }
 
-/** Reads a CSV file as spreadsheets save it, and gives each row's cells by column name. */
-export function readSheet<Name extends string>(
+/** Reads a CSV or xlsx file as spreadsheets save it. A row's values line up with `columns`. */
+export async function readSheet(
   bytes: Uint8Array,
-  { required, optional }: Columns<Name>,
-): Sheet<Name> {
-  if (bytes.length > LIMITS.fileBytes) {
-    throw invalid(
-      'file',
-      `The file is over ${LIMITS.fileBytes / 2 ** 20} MB. Split it into smaller files.`,
-    );
+  { required, wants }: Layout,
+  progress?: Progress,
+): Promise<Sheet & { ignoredColumns: string[] }> {
+  const { header, skipped } = await findHeaders(await gridsOf(bytes), required);
+  const headed = header.columns.flatMap((column, at) => (column.heading ? { ...column, at } : []));
+  const columns = headed.filter(({ name }) => wants(name));
+  const names = new Set<string>();
+  for (const { name } of columns) {
+    if (names.has(name))
+      throw invalid('file', `Row ${header.number} names the column ${name} twice.`);
+    names.add(name);
   }
-  const text = decode(bytes);
-  const header = findHeader(text, required);
-  const known = [...required, ...optional];
-  const names = header.values.map((heading) => known.find((name) => name === columnName(heading)));
-  const repeated = names.find((name, at) => name && names.indexOf(name) !== at);
-  if (repeated) throw invalid('file', `Row ${header.number} names the column ${repeated} twice.`);
-  const width = header.values.map(Boolean).lastIndexOf(true) + 1;
+  const width = (headed.at(-1)?.at ?? 0) + 1;
 
-  const rows: SheetRow<Name>[] = [];
-  const problems: string[] = [];
-  scan(text, { delimiter: header.delimiter, relax_quotes: true }, ({ number, values }) => {
+  const rows: Line[] = [];
+  const problems = new Problems();
+  await header.grid.scan(({ number, values }) => {
     if (number <= header.number) return;
-    if (rows.length + problems.length >= LIMITS.importRows) {
-      const limit = LIMITS.importRows.toLocaleString('en');
-      throw invalid('file', `The file has over ${limit} rows. Split it into smaller files.`);
-    }
-    const stray = values.slice(width).find(Boolean);
-    if (stray) {
-      const cause =
-        'It has no heading. Put quotation marks around a value that contains the separator.';
-      problems.push(cellProblem(number, 'extra value', stray, cause));
+    const count = rows.length + problems.count + 1;
+    if (count > LIMITS.importRows)
+      throw tooMuch(`has over ${LIMITS.importRows.toLocaleString('en')} rows`);
+    if (count * columns.length > MAX_CELLS)
+      throw tooMuch(`has over ${MAX_CELLS.toLocaleString('en')} cells`);
+    if (count % ROWS_A_STEP === 0) progress?.('read', count);
+
+    const stray = values.slice(width).find((cell) => textOf(cell) !== '');
+    if (stray === undefined) {
+      rows.push({ number, values: columns.map(({ at }): Cell => values[at] ?? '') });
       return;
     }
-    const cells: SheetRow<Name>['cells'] = {};
-    for (const [at, name] of names.entries()) if (name) cells[name] = values[at];
-    rows.push({ number, cells });
+    const cause =
+      'It has no heading. Give it one, or put quotation marks around a value that contains the separator.';
+    problems.add({ row: number, column: 'extra value', value: textOf(stray), cause });
   });
-  if (rows.length + problems.length === 0)
+  if (rows.length + problems.count === 0)
     throw invalid('file', 'The file has no rows under its header.');
   return {
+    columns,
     rows,
     problems,
-    ignoredColumns: header.values.filter((heading, at) => heading && !names[at]),
+    notes: new Set(
+      skipped.map((name) => `The sheet "${name}" was not read. Import it separately.`),
+    ),
+    ignoredColumns: headed.filter(({ name }) => !wants(name)).map(({ heading }) => heading),
   };
 }
