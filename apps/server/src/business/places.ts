@@ -6,9 +6,9 @@ import { flag } from '../db/tables';
 import { found } from '../refusal';
 import { usableLocation } from '../stock/locations';
 
-async function nextNumber(
+export async function nextNumber(
   { db, tenantId }: Actor,
-  table: 'locations' | 'registers',
+  table: 'locations' | 'registers' | 'warehouseDocs',
 ): Promise<number> {
   const { last } = await db
     .selectFrom(table)

@@ -9,6 +9,8 @@ import { InvalidArgumentError, type Command } from 'commander';
 
 import { reasonOf } from './failure';
 import { storageCommand, type StorageOptions } from './storage';
+import { checkClamd } from '../captures/clamd';
+import { startScanning } from '../captures/scanner';
 import { createApp } from '../http/app';
 
 import type { Site } from '../site';
@@ -16,6 +18,7 @@ import type { Site } from '../site';
 export interface ServerOptions extends StorageOptions {
   port: number;
   host: string;
+  clamd?: string;
 }
 
 /** How long requests that are under way get to finish after a signal. */
@@ -35,7 +38,12 @@ function parseHost(text: string): string {
 export const serverCommand = (name: string, folder?: string): Command =>
   storageCommand(name, folder)
     .option('--port <port>', 'port to listen on; 0 picks a free one', parsePort, 3000)
-    .option('--host <host>', 'address to listen on', parseHost, '127.0.0.1');
+    .option('--host <host>', 'address to listen on', parseHost, '127.0.0.1')
+    .option(
+      '--clamd <address>',
+      "scan captures with ClamAV's daemon: a socket's path or host:port",
+      checkClamd,
+    );
 
 function webRoot(): string | undefined {
   const packaged = fileURLToPath(new URL('web', import.meta.url));
@@ -76,11 +84,12 @@ export async function listen(
   const origin = await bind(server, options);
   // The handlers stay on: under npm, Ctrl+C arrives twice.
   const stopped = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  const stopScanning = startScanning({ ...site, settings: { clamd: options.clamd } });
   try {
     const lines = [`Business Companion is at ${origin}/`, ...(await greet(origin))];
     process.stdout.write(`${lines.join('\n')}\n`);
     await stopped;
   } finally {
-    await drain(server);
+    await Promise.all([drain(server), stopScanning()]);
   }
 }

@@ -2,6 +2,8 @@ import { Migrator, sql, type Kysely } from 'kysely';
 
 import { accountsAndTill } from './migrations/0001-accounts-and-till';
 import { office } from './migrations/0002-office';
+import { warehouse } from './migrations/0004-warehouse';
+import { captures } from './migrations/0005-captures';
 import { createBuilder, type Builder } from './migrations/builder';
 
 import type { Database } from './open';
@@ -10,6 +12,8 @@ import type { Database } from './open';
 const MIGRATIONS: Record<string, (builder: Builder) => Promise<void>> = {
   '0001-accounts-and-till': accountsAndTill,
   '0002-office': office,
+  '0004-warehouse': warehouse,
+  '0005-captures': captures,
 };
 
 export async function migrate({ db, engine }: Database): Promise<void> {

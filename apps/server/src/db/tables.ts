@@ -1,4 +1,6 @@
+import type { CaptureTables } from './tables-captures';
 import type { OfficeTables } from './tables-office';
+import type { WarehouseTables } from './tables-warehouse';
 import type { Membership, Payback, Product, Sale, ShiftSummary } from '@companion/core';
 
 /** Both databases store flags as 0 or 1, times as ISO text in UTC, and quantities as thousandths. */
@@ -7,7 +9,7 @@ export type Json = string;
 
 export const flag = (on: boolean): Flag => (on ? 1 : 0);
 
-export interface Tables extends OfficeTables {
+export interface Tables extends CaptureTables, WarehouseTables, OfficeTables {
   site: { id: number; epoch: string };
   users: {
     id: string;

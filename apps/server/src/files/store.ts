@@ -2,9 +2,9 @@ import { LIMITS } from '@companion/core';
 import { fileTypeFromBuffer } from 'file-type';
 
 import { found, invalid, Refused } from '../refusal';
-import { nowIso } from '../site';
+import { nowIso, type Site } from '../site';
 
-import type { Actor } from '../auth/actor';
+type Owner = Site & { tenantId: string };
 
 const NAMES = {
   'application/pdf': 'PDF',
@@ -30,7 +30,7 @@ export async function trueType(bytes: Uint8Array, allowed: FileType[]): Promise<
  * Files live in the database, so a backup holds them and every server process reaches them.
  * The service whose record owns a file decides who may read it.
  */
-export async function storeFile(actor: Actor, bytes: Uint8Array): Promise<string> {
+export async function storeFile(actor: Owner, bytes: Uint8Array): Promise<string> {
   const id = actor.newId();
   await actor.db
     .insertInto('files')
@@ -39,7 +39,7 @@ export async function storeFile(actor: Actor, bytes: Uint8Array): Promise<string
   return id;
 }
 
-export async function readFile({ db, tenantId }: Actor, id: string): Promise<Uint8Array> {
+export async function readFile({ db, tenantId }: Owner, id: string): Promise<Uint8Array> {
   const row = await db
     .selectFrom('files')
     .select('bytes')
@@ -49,6 +49,6 @@ export async function readFile({ db, tenantId }: Actor, id: string): Promise<Uin
   return found(row, 'file').bytes;
 }
 
-export async function deleteFile({ db, tenantId }: Actor, id: string): Promise<void> {
+export async function deleteFile({ db, tenantId }: Owner, id: string): Promise<void> {
   await db.deleteFrom('files').where('tenantId', '=', tenantId).where('id', '=', id).execute();
 }

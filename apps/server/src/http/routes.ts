@@ -1,8 +1,17 @@
 import { authRoutes } from '../auth/routes';
+import { captureRoutes } from '../captures/routes';
 import { catalogueRoutes } from '../catalogue/routes';
 import { salesRoutes } from '../sales/routes';
 import { shiftRoutes } from '../shifts/routes';
+import { warehouseRoutes } from '../warehouse/routes';
 
 import type { Route } from './route';
 
-export const ROUTES: Route[] = [...authRoutes, ...catalogueRoutes, ...shiftRoutes, ...salesRoutes];
+export const ROUTES: Route[] = [
+  ...authRoutes,
+  ...catalogueRoutes,
+  ...shiftRoutes,
+  ...salesRoutes,
+  ...warehouseRoutes,
+  ...captureRoutes,
+];

@@ -1,3 +1,5 @@
+import { chunks } from '@companion/core';
+
 import { insertRows, selectIn } from '../db/bulk';
 
 import type { Row } from '../db/tables';
@@ -9,6 +11,8 @@ type Level = Row<'stockLevels'>;
 
 export type Movement = Omit<Row<'stockMovements'>, 'tenantId'>;
 
+const COUNTS_AT_ONCE = 100;
+
 const keyOf = (place: Pick<Level, 'locationId' | 'productId'>): string =>
   place.locationId + place.productId;
 
@@ -16,7 +20,7 @@ const keyOf = (place: Pick<Level, 'locationId' | 'productId'>): string =>
 async function post(
   owner: Owner,
   entries: readonly Movement[],
-  apply: (levelOf: (entry: Movement) => Level) => Promise<void> | void,
+  apply: (levelOf: (entry: Movement) => Level) => void,
 ): Promise<void> {
   const { db, tenantId } = owner;
   const stored = await selectIn(
@@ -25,7 +29,7 @@ async function post(
   );
   const known = new Map(stored.map((level) => [keyOf(level), level]));
   const touched = new Map<string, Level>();
-  await apply((entry) => {
+  apply((entry) => {
     const { locationId, productId } = entry;
     const key = keyOf(entry);
     const level = touched.get(key) ??
@@ -64,25 +68,39 @@ export async function moveStock(
   return overdrawn;
 }
 
-/** Each count's `milli` is the quantity that was found at its `at`. */
-export async function countStock(
-  owner: Owner,
-  counts: readonly Omit<Movement, 'kind'>[],
-): Promise<void> {
+type Count = Omit<Movement, 'kind'>;
+
+/** What has moved at each count's place since it was made. */
+async function movedSince({ db }: Owner, counts: readonly Count[]): Promise<Map<string, number>> {
+  const moved = new Map<string, number>();
+  for (const some of chunks(counts, COUNTS_AT_ONCE)) {
+    const sums = await db
+      .selectFrom('stockMovements')
+      .select((eb) => ['productId', 'locationId', eb.fn.sum<number>('milli').as('milli')])
+      .where((eb) =>
+        eb.or(
+          some.map(({ productId, locationId, at }) =>
+            eb.and({ productId, locationId }).and('at', '>', at),
+          ),
+        ),
+      )
+      .where('kind', '!=', 'count')
+      .groupBy(['productId', 'locationId'])
+      .execute();
+    for (const sum of sums) moved.set(keyOf(sum), sum.milli);
+  }
+  return moved;
+}
+
+/** Each count's `milli` is the quantity that was found at its `at`. A place is counted once a call. */
+export async function countStock(owner: Owner, counts: readonly Count[]): Promise<void> {
   const entries = counts.map((count) => ({ ...count, kind: 'count' }));
-  await post(owner, entries, async (levelOf) => {
+  const moved = await movedSince(owner, counts);
+  await post(owner, entries, (levelOf) => {
     for (const count of entries) {
       const level = levelOf(count);
       if (level.countedAt !== null && count.at < level.countedAt) continue;
-      const { since } = await owner.db
-        .selectFrom('stockMovements')
-        .select((eb) => eb.fn.sum<number | null>('milli').as('since'))
-        .where('productId', '=', count.productId)
-        .where('locationId', '=', count.locationId)
-        .where('at', '>', count.at)
-        .where('kind', '!=', 'count')
-        .executeTakeFirstOrThrow();
-      level.milli = count.milli + (since ?? 0);
+      level.milli = count.milli + (moved.get(keyOf(count)) ?? 0);
       level.countedAt = count.at;
     }
   });
