@@ -14,7 +14,7 @@ export const PERMISSIONS = {
   'pos.discount': { module: 'pos', label: 'Give discounts' },
   'pos.refund': { module: 'pos', label: 'Refund sales' },
   'pos.void': { module: 'pos', label: 'Void sales' },
-  'pos.credit': { module: 'pos', label: 'Sell on credit' },
+  'pos.credit': { module: 'invoicing', label: 'Sell on credit' },
   'pos.manage': { module: 'pos', label: "Manage others' shifts and review sales" },
   'stock.view': { module: 'inventory', label: 'View stock' },
   'stock.draft': { module: 'inventory', label: 'Draft and submit warehouse documents' },

@@ -36,3 +36,21 @@ export function formatMoment(instant: number | string, timeZone: string): string
 }
 
 export const toIso = (instant: number | string): string => new Date(instant).toISOString();
+
+const MINUTE = 60_000;
+
+/** The business's day around an instant, with `end` left out. Clock changes vary its length. */
+export function businessDaySpan(instant: number, timeZone: string): { start: string; end: string } {
+  const today = businessDay(instant, timeZone);
+  const now = Math.floor(instant / MINUTE);
+  const firstMinute = (reached: (day: string) => boolean): string => {
+    let [before, after] = [now - 2048, now + 2048];
+    while (after - before > 1) {
+      const middle = (before + after) / 2;
+      if (reached(businessDay(middle * MINUTE, timeZone))) after = middle;
+      else before = middle;
+    }
+    return toIso(after * MINUTE);
+  };
+  return { start: firstMinute((day) => day >= today), end: firstMinute((day) => day > today) };
+}

@@ -1,6 +1,7 @@
 import { fold, type Customer, type Page, type PageQuery, type Permission } from '@companion/core';
 
 import { demand, type Actor } from '../auth/actor';
+import { byId, selectIn } from '../db/bulk';
 import { matching, pageOf } from '../db/paging';
 import { found } from '../refusal';
 
@@ -21,16 +22,50 @@ export async function findCustomer(actor: Actor, id: string): Promise<Customer> 
   return found(await customersOf(actor).where('id', '=', id).executeTakeFirst(), 'customer');
 }
 
+/** The customers whom these records name. */
+export async function loadCustomers(
+  actor: Actor,
+  records: readonly { customerId?: string }[],
+): Promise<Map<string, Customer>> {
+  const ids = records.flatMap((record) => record.customerId ?? []);
+  return byId(await selectIn(ids, (some) => customersOf(actor).where('id', 'in', some)));
+}
+
+interface Details {
+  name: string;
+  email?: string | null;
+}
+
+/** True when the id was new. A customer who has it already changes only with `replace`. */
+export async function storeCustomer(
+  { db, tenantId }: Actor,
+  id: string,
+  { name, email = null }: Details,
+  replace = false,
+): Promise<boolean> {
+  const details = { name, email, search: fold(`${name} ${email ?? ''}`) };
+  if (replace) {
+    await db
+      .updateTable('customers')
+      .set(details)
+      .where((eb) => eb.and({ tenantId, id }))
+      .execute();
+  }
+  const added = await db
+    .insertInto('customers')
+    .values({ id, tenantId, ...details })
+    .onConflict((clash) => clash.doNothing())
+    .returning('id')
+    .execute();
+  return added.length > 0;
+}
+
 export async function addCustomer(
   actor: Actor,
-  { name, email = null }: { name: string; email?: string | null },
+  { name, email = null }: Details,
 ): Promise<Customer> {
   demand(actor, ...EDITORS);
   const customer = { id: actor.newId(), tenantId: actor.tenantId, name, email };
-  const search = fold(`${name} ${email ?? ''}`);
-  await actor.db
-    .insertInto('customers')
-    .values({ ...customer, search })
-    .execute();
+  await storeCustomer(actor, customer.id, customer);
   return customer;
 }

@@ -2,6 +2,7 @@ import { Migrator, sql, type Kysely } from 'kysely';
 
 import { accountsAndTill } from './migrations/0001-accounts-and-till';
 import { office } from './migrations/0002-office';
+import { invoices } from './migrations/0003-invoices';
 import { warehouse } from './migrations/0004-warehouse';
 import { captures } from './migrations/0005-captures';
 import { createBuilder, type Builder } from './migrations/builder';
@@ -12,6 +13,7 @@ import type { Database } from './open';
 const MIGRATIONS: Record<string, (builder: Builder) => Promise<void>> = {
   '0001-accounts-and-till': accountsAndTill,
   '0002-office': office,
+  '0003-invoices': invoices,
   '0004-warehouse': warehouse,
   '0005-captures': captures,
 };

@@ -1,4 +1,5 @@
 import type { CaptureTables } from './tables-captures';
+import type { InvoiceTables } from './tables-invoices';
 import type { OfficeTables } from './tables-office';
 import type { WarehouseTables } from './tables-warehouse';
 import type { Membership, Payback, Product, Sale, ShiftSummary } from '@companion/core';
@@ -9,7 +10,7 @@ export type Json = string;
 
 export const flag = (on: boolean): Flag => (on ? 1 : 0);
 
-export interface Tables extends CaptureTables, WarehouseTables, OfficeTables {
+export interface Tables extends CaptureTables, WarehouseTables, OfficeTables, InvoiceTables {
   site: { id: number; epoch: string };
   users: {
     id: string;

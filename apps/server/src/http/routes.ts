@@ -1,6 +1,7 @@
 import { authRoutes } from '../auth/routes';
 import { captureRoutes } from '../captures/routes';
 import { catalogueRoutes } from '../catalogue/routes';
+import { invoiceRoutes } from '../invoices/routes';
 import { salesRoutes } from '../sales/routes';
 import { shiftRoutes } from '../shifts/routes';
 import { warehouseRoutes } from '../warehouse/routes';
@@ -12,6 +13,7 @@ export const ROUTES: Route[] = [
   ...catalogueRoutes,
   ...shiftRoutes,
   ...salesRoutes,
+  ...invoiceRoutes,
   ...warehouseRoutes,
   ...captureRoutes,
 ];

@@ -8,6 +8,7 @@ import {
 import { z } from 'zod';
 
 import { write, type Actor } from '../auth/actor';
+import { loadCustomers } from '../catalogue/customers';
 import { loadProducts } from '../catalogue/products';
 import { byId, selectIn } from '../db/bulk';
 import { forbidden, malformed, Refused } from '../refusal';
@@ -62,16 +63,8 @@ async function loadContext(actor: Actor, sales: SaleUpload[]) {
         .where('tenantId', '=', tenantId)
         .where('id', 'in', some),
   );
-  const customers = await selectIn(
-    sales.filter(onCredit).flatMap((sale) => sale.customerId ?? []),
-    (some) =>
-      db
-        .selectFrom('customers')
-        .select('id')
-        .where('tenantId', '=', tenantId)
-        .where('id', 'in', some),
-  );
-  return { products, usages, stored: byId(stored), cancelled, customers: byId(customers) };
+  const customers = await loadCustomers(actor, sales.filter(onCredit));
+  return { products, usages, stored: byId(stored), cancelled, customers };
 }
 
 /** Judges each sale in order and stores the new ones together. Runs inside `write`. */

@@ -91,7 +91,6 @@ export function judgeOnline(
   shift: ShiftRow,
 ): Refusal | undefined {
   if (shift.status === 'closed') return { code: 'shift_closed' };
-  if (onCredit(sale) && !sale.customerId) return { code: 'customer_required' };
   const wrong = checkContents(sale, products);
   return (
     wrong ?? (catalogueFlags(sale, products).length > 0 ? { code: 'price_changed' } : undefined)

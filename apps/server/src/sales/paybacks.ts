@@ -15,7 +15,7 @@ import {
 import { moveKnownStock, stockTime, updateSale, type SaleRow } from './rows';
 import { demand, write, type Actor } from '../auth/actor';
 import { flag } from '../db/tables';
-import { releaseAccount } from '../invoices/credit-sales';
+import { creditAccount, releaseAccount } from '../invoices/credit-sales';
 import { conflict, found, invalid } from '../refusal';
 import { loadShifts, payingShift } from '../shifts/access';
 import { nowIso } from '../site';
@@ -43,7 +43,8 @@ export function paidBy(
   amount: number,
   { method, reference }: Pick<RefundRequest, 'method' | 'reference'>,
 ): Pick<Payback, 'amount' | 'cash' | 'mobileMoney' | 'reference'> {
-  if (method === 'cash') return { amount, cash: amount, mobileMoney: 0, reference: null };
+  if (method === 'cash' || amount === 0)
+    return { amount, cash: amount, mobileMoney: 0, reference: null };
   if (!reference) throw invalid('reference', ruleBroken({ code: 'reference_required' }));
   return { amount, cash: 0, mobileMoney: amount, reference };
 }
@@ -80,16 +81,15 @@ export function refundSale(actor: Actor, id: string, request: RefundRequest): Pr
   return write(actor, async (inside) => {
     const { row, sale } = await acceptedSale(inside, id);
     const shift = await payingShift(inside, request.shiftId);
-    if (sale.customerId)
-      throw conflict('credit_sale', 'A credit sale took no money. Void it instead.');
     const { lines, units } = price(sale, request.lines);
     const amount = sumOf(lines, (line) => line.amount);
     // The lines of a sale that a manager accepted may add up to more than was paid.
-    const paid = Math.min(row.total, row.cash + row.mobileMoney);
+    const paid = Math.min(row.total, row.cash + row.mobileMoney + row.credit);
     if (amount + sumOf(sale.paybacks, (payback) => payback.amount) > paid) {
       throw invalid('lines', 'That is more than was paid.', 'over_refund');
     }
     const { reason, restock: restocked } = request;
+    const inMoney = sale.invoice ? await creditAccount(inside, id, amount) : amount;
     await recordPayback(inside, {
       kind: 'refund',
       saleId: id,
@@ -97,7 +97,8 @@ export function refundSale(actor: Actor, id: string, request: RefundRequest): Pr
       lines,
       reason,
       restocked,
-      ...paidBy(amount, request),
+      ...paidBy(inMoney, request),
+      amount,
     });
     if (restocked)
       await restock(inside, units, {
@@ -122,7 +123,7 @@ export function voidSale(actor: Actor, id: string, reason: string): Promise<Sale
       throw conflict('already_reversed', 'This sale has already been refunded or voided.');
     if (!addsUp(sale))
       throw conflict('bad_totals', 'This sale does not add up. Refund it instead.');
-    if (sale.customerId && !(await releaseAccount(inside, id))) {
+    if (sale.invoice && !(await releaseAccount(inside, id, reason))) {
       throw conflict('invoice_paid', "This sale's invoice has payments. Reverse them first.");
     }
     const { lines, units } = price(
@@ -166,7 +167,10 @@ export async function withdrawSale(
   const matches = row.shiftId === shiftId && row.sequence === sequence && !sale.createdOffline;
   if (!matches || row.status !== 'synced' || sale.flags.includes('cancelled_late')) return;
 
-  if (sale.paybacks.length > 0 || (sale.customerId && !(await releaseAccount(actor, id)))) {
+  const actedOn =
+    sale.paybacks.length > 0 ||
+    (sale.invoice && !(await releaseAccount(actor, id, 'The till cancelled the sale')));
+  if (actedOn) {
     await updateSale(actor, id, {
       flags: [...sale.flags, 'cancelled_late'].join(' '),
       review: 'waiting',

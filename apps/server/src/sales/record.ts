@@ -17,7 +17,7 @@ import { onCredit } from './judge';
 import { saleMovements, type SaleRow } from './rows';
 import { insertRows, selectIn } from '../db/bulk';
 import { flag, type Row } from '../db/tables';
-import { chargeAccount } from '../invoices/credit-sales';
+import { chargeAccounts } from '../invoices/credit-sales';
 import { nowIso } from '../site';
 import { moveStock } from '../stock/ledger';
 
@@ -130,12 +130,10 @@ export async function recordSales(actor: Actor, sales: NewSale[]): Promise<void>
     'sales',
     sales.map(({ row }) => row),
   );
-  for (const { sale, row } of accepted) {
-    if (row.customerId)
-      await chargeAccount(actor, {
-        ...sale,
-        customerId: row.customerId,
-        receiptNumber: row.receiptNumber,
-      });
-  }
+  await chargeAccounts(
+    actor,
+    accepted.flatMap(({ sale, row: { customerId, receiptNumber } }) =>
+      customerId ? [{ ...sale, receiptNumber }] : [],
+    ),
+  );
 }

@@ -1,7 +1,8 @@
 import { demand, write, type Actor } from '../auth/actor';
+import { chargeAccounts } from '../invoices/credit-sales';
 import { invalid } from '../refusal';
 import { getSale, visibleSale } from './history';
-import { fitsLedger } from './judge';
+import { fitsLedger, onCredit } from './judge';
 import { paidBy, recordPayback } from './paybacks';
 import { moveKnownStock, saleMovements, updateSale } from './rows';
 import { alreadyReviewed, resolutionBy } from './strays';
@@ -39,6 +40,7 @@ export function reviewSale(actor: Actor, id: string, review: Review): Promise<Sa
       if (!fitsLedger(sale.lines)) {
         throw invalid('outcome', 'Its quantities are too large to accept. Return its money.');
       }
+      if (onCredit(sale)) await chargeAccounts(inside, [sale]);
       await moveKnownStock(inside, saleMovements(row, sale.lines));
     }
     const status = review.outcome === 'returned' ? 'rejected' : 'synced';

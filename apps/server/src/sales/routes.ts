@@ -5,6 +5,7 @@ import { syncSale, syncSales } from './intake';
 import { refundSale, voidSale } from './paybacks';
 import { reviewSale } from './review';
 import { listStrays, reviewStray } from './strays';
+import { takingsToday } from './takings';
 import { route } from '../http/route';
 
 export const salesRoutes = [
@@ -17,6 +18,7 @@ export const salesRoutes = [
   route(salesApi.refund, (actor, { params, body }) => refundSale(actor, params.id, body)),
   route(salesApi.void, (actor, { params, body }) => voidSale(actor, params.id, body.reason)),
   route(salesApi.review, (actor, { params, body }) => reviewSale(actor, params.id, body)),
+  route(salesApi.takings, (actor) => takingsToday(actor)),
   route(salesApi.strays, (actor, { query }) => listStrays(actor, query)),
   route(salesApi.reviewStray, (actor, { params, body }) =>
     reviewStray(actor, params.id, body.note),

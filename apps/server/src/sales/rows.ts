@@ -2,6 +2,7 @@ import { stockUnits, type Payback, type Sale, type SaleLine, type Verdict } from
 
 import { loadProducts } from '../catalogue/products';
 import { selectIn } from '../db/bulk';
+import { invoicesOfSales } from '../invoices/credit-sales';
 import { moveStock, type Movement } from '../stock/ledger';
 
 import type { Actor } from '../auth/actor';
@@ -43,6 +44,10 @@ export async function toSales(actor: Actor, rows: SaleRow[]): Promise<Sale[]> {
       restocked: row.restocked === 1,
     }))
     .sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+  const invoices = await invoicesOfSales(
+    actor,
+    rows.flatMap((row) => (row.customerId ? [row.id] : [])),
+  );
   return rows.map((row) => ({
     id: row.id,
     shiftId: row.shiftId,
@@ -52,6 +57,7 @@ export async function toSales(actor: Actor, rows: SaleRow[]): Promise<Sale[]> {
     lines: JSON.parse(row.lines),
     payments: JSON.parse(row.payments),
     customerId: row.customerId ?? undefined,
+    invoice: invoices.get(row.id),
     total: row.total,
     change: row.change,
     createdOffline: row.createdOffline === 1,

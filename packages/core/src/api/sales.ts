@@ -5,6 +5,7 @@ import { category, comboItem, tracking } from './catalogue';
 import { endpoint } from './endpoint';
 import {
   amount,
+  day,
   id,
   instant,
   lineList,
@@ -115,7 +116,9 @@ const sale = rungSale.extend({
   receiptNumber: z.string(),
   cashierName: z.string(),
   /** What a credit sale issued. */
-  invoice: z.object({ id, number: z.string(), customerName: z.string() }).optional(),
+  invoice: z
+    .object({ id, number: z.string(), customerName: z.string(), balance: amount })
+    .optional(),
   status: z.enum(['synced', 'rejected', 'cancelled']),
   reason: reason.optional(),
   flags: z.array(z.string()),
@@ -157,6 +160,18 @@ const strayRecord = z.object({
   resolution: resolution.optional(),
 });
 export type StrayRecord = z.infer<typeof strayRecord>;
+
+const takings = z.object({
+  day,
+  /** `business` is every permitted location, and `own` the caller's shifts. */
+  scope: z.enum(['business', 'own']),
+  saleCount: z.int(),
+  salesTotal: z.number(),
+  paidBack: z.number(),
+  /** Accepted sales less refunds and voids. It can be negative. */
+  total: z.number(),
+});
+export type Takings = z.infer<typeof takings>;
 
 const reviewQuery = searchQuery.extend({ review: z.enum(['waiting', 'done']).optional() });
 
@@ -209,6 +224,13 @@ export const salesApi = {
     body: review,
     response: sale,
     idempotent: true,
+  }),
+  takings: endpoint({
+    method: 'get',
+    path: '/takings',
+    summary: "Accepted sales less what was paid back, for the business's day",
+    response: takings,
+    cacheable: true,
   }),
   strays: endpoint({
     method: 'get',

@@ -344,7 +344,11 @@ async function sales({ table }: Builder): Promise<void> {
         OF_SHIFT,
         { columns: ['tenantId', 'saleId'], table: 'sales', key: ['tenantId', 'id'] },
       ],
-      indexes: [{ columns: ['tenantId', 'saleId'] }, { columns: ['tenantId', 'shiftId'] }],
+      indexes: [
+        { columns: ['tenantId', 'saleId'] },
+        { columns: ['tenantId', 'shiftId'] },
+        { columns: ['tenantId', 'createdAt'] },
+      ],
     },
   );
   await table(
