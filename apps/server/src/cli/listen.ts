@@ -84,7 +84,10 @@ export async function listen(
   const origin = await bind(server, options);
   // The handlers stay on: under npm, Ctrl+C arrives twice.
   const stopped = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
-  const stopScanning = startScanning({ ...site, settings: { clamd: options.clamd } });
+  const stopScanning = startScanning({
+    ...site,
+    settings: { ...site.settings, clamd: options.clamd },
+  });
   try {
     const lines = [`Business Companion is at ${origin}/`, ...(await greet(origin))];
     process.stdout.write(`${lines.join('\n')}\n`);
