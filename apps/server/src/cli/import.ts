@@ -25,8 +25,8 @@ async function readBounded(file: string): Promise<Buffer> {
 
 /** On stderr, so that stdout holds only the result. A small file is done before it could show. */
 const progress: Progress = (stage, rows, total) => {
-  if (stage === 'read') process.stderr.write(`Read ${rows} rows…\n`);
-  else if (total && total > 1000) process.stderr.write(`Saving: ${rows} of ${total}…\n`);
+  if (total > 1000)
+    process.stderr.write(`${stage === 'read' ? 'Reading' : 'Saving'}: ${rows} of ${total} rows\n`);
 };
 
 function report(summary: ImportSummary, { dryRun }: Options): string {

@@ -8,6 +8,7 @@ const MB = 2 ** 20;
 const UNPACKED_BYTES = 128 * MB;
 const MAX_PARTS = 2000;
 const MAX_DEPTH = 32;
+const MAX_ELEMENTS = 6_000_000;
 /** A cell holds at most 32,767 characters, so no tag or text comes near this. */
 const LONGEST_RUN = MB;
 
@@ -37,8 +38,9 @@ async function parseXml(source: AsyncIterable<Buffer>, visitor: XmlVisitor): Pro
   const decoder = new TextDecoder();
   let depth = 0;
   let run = 0;
+  let elements = 0;
   parser.on('opentag', ({ name, attributes }) => {
-    if (++depth > MAX_DEPTH) throw tooLargeUnpacked();
+    if (++depth > MAX_DEPTH || ++elements > MAX_ELEMENTS) throw tooLargeUnpacked();
     visitor.open(localName(name), attributes);
   });
   parser.on('text', (text) => visitor.text?.(text));

@@ -20,8 +20,6 @@ export interface Grid {
   scan(visit: (line: Line) => void, last?: number): Promise<void>;
 }
 
-export const MAX_COLUMNS = 16_384;
-
 /** A spreadsheet keeps 15 digits; anything beyond them is noise from its binary arithmetic. */
 export function textOf(cell: Cell = ''): string {
   if (typeof cell === 'number') return String(Number(cell.toPrecision(15)));

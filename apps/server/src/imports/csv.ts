@@ -1,69 +1,66 @@
 import { isUtf8 } from 'node:buffer';
-import { pipeline } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
 
-import { CsvError, parse } from 'csv-parse';
 import iconv from 'iconv-lite';
+import Papa from 'papaparse';
 
+import { tidy, type Grid } from './cells';
 import { invalid } from '../refusal';
-import { MAX_COLUMNS, tidy, type Grid } from './cells';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const CHUNK_BYTES = 2 ** 16;
-const ROW_BYTES = 2 ** 17;
+/** Characters parsed at a time, which is also the longest row. */
+const WINDOW = 2 ** 16;
+/** As many as a spreadsheet has, empty ones included. */
+const LAST_ROW = 2 ** 20;
 
 /** Node's own decoder takes Windows-1252 for Latin-1, which has no euro sign. */
-function asUtf8(bytes: Buffer): Buffer {
-  const utf16 = ['fffe', 'feff'].includes(bytes.toString('hex', 0, 2));
-  if (!utf16 && isUtf8(bytes)) return bytes;
-  return Buffer.from(iconv.decode(bytes, utf16 ? 'utf-16' : 'windows-1252'));
+function decode(bytes: Buffer): string {
+  if (['fffe', 'feff'].includes(bytes.toString('hex', 0, 2))) return iconv.decode(bytes, 'utf-16');
+  return iconv.decode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
 }
 
-/** Pauses between pieces, so that a server goes on answering while it reads a large file. */
-async function* pieces(bytes: Buffer): AsyncGenerator<Buffer> {
-  for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
-    yield bytes.subarray(at, at + CHUNK_BYTES);
-    await setImmediate();
-  }
-}
+/** People type a space before a quoted value, which makes the marks part of it. */
+const valueOf = (field: string): string =>
+  tidy(/^ +".*" *$/.test(field) ? field.trim().slice(1, -1).replaceAll('""', '"') : field);
 
-const splitBy = (text: Buffer, delimiter: string): Grid => ({
+const unreadable = (row: number): Error =>
+  invalid(
+    'file',
+    `Row ${row} is too long, or has a misplaced quotation mark. Put the whole value in quotation marks, and double any inside it.`,
+  );
+
+const splitBy = (text: string, delimiter: string): Grid => ({
   async scan(visit, last) {
+    const parser = new Papa.Parser({ delimiter, newline: '\n' });
     let number = 0;
-    const parser = parse({
-      bom: true,
-      delimiter,
-      record_delimiter: ['\r\n', '\n', '\r'],
-      relax_column_count: true,
-      relax_quotes: true,
-      ltrim: delimiter !== '\t',
-      // Together these bound a row: empty values alone would not count towards its size.
-      ignore_last_delimiters: MAX_COLUMNS,
-      max_record_size: ROW_BYTES,
-      on_record(record: string[]) {
-        const values = record.map(tidy);
-        number++;
-        if (number <= (last ?? Infinity) && values.some(Boolean)) visit({ number, values });
-        return null;
-      },
-    });
-    try {
-      await pipeline(pieces(last ? text.subarray(0, ROW_BYTES) : text), parser);
-    } catch (error) {
-      if (!(error instanceof CsvError)) throw error;
-      // The top of a file is read with each delimiter in turn, and may be cut mid-value.
-      if (last) return;
-      throw invalid(
-        'file',
-        `Row ${number + 1} is too long, or has a misplaced quotation mark. Put the whole value in quotation marks, and double any inside it.`,
-      );
+    let rest = '';
+    for (let at = 0; at < text.length;) {
+      let end = at + WINDOW;
+      if (text[end - 1] === '\r') end++;
+      const input = rest + text.slice(at, end).replace(/\r\n?/g, '\n');
+      const more = (at = end) < text.length;
+      const { data, errors, meta }: Papa.ParseResult<string[]> = parser.parse(input, 0, more);
+      for (const [index, fields] of data.entries()) {
+        if (++number > (last ?? Infinity)) return;
+        // The top of a file is tried with every delimiter, and the wrong ones misplace quotes.
+        if (!last && errors[0]?.row === index) throw unreadable(number);
+        const values = fields.map(valueOf);
+        if (values.some(Boolean)) visit({ number, values });
+      }
+      rest = input.slice(meta.cursor);
+      if (rest.length > WINDOW && last) return;
+      if (rest.length > WINDOW) throw unreadable(number + 1);
+      if (number > LAST_ROW + 1)
+        throw invalid('file', 'The file has over a million lines. Remove its empty rows.');
+      // A server goes on answering while it reads a large file.
+      await setImmediate();
     }
   },
 });
 
 export function csvGrids(bytes: Buffer): Grid[] {
-  const text = asUtf8(bytes);
-  if (text.subarray(0, CHUNK_BYTES).includes(0)) {
+  const text = decode(bytes);
+  if (text.slice(0, WINDOW).includes('\0')) {
     throw invalid(
       'file',
       'The file is neither CSV nor xlsx. Save it as one of those, without a password.',

@@ -21,7 +21,7 @@ test.each([
   ],
   ['tabs', 'Barcode\t PRICE \tname\tsku\n0012\t1,250.50\tThé, vert\tA\n\n'],
   ['empty cells between tabs', 'sku\tstock\tname\tprice\tbarcode\nA\t\tThé, vert\t1250.5\t0012'],
-  ['spaces after commas', 'sku, name, price, barcode\nA, "Thé, vert", 1250.5, ="0012"'],
+  ['spaces after semicolons', 'sku; name; price; barcode\nA; "Thé, vert"; 1250.5; ="0012"'],
   ['UTF-16', utf16('sku\tname\tprice\tbarcode\r\nA\tThé, vert\tKSh 1,250.50\t0012')],
   ['big-endian UTF-16', utf16('sku;name;price;barcode\nA;Thé, vert;1250,5 KES;0012').swap16()],
   [
@@ -80,6 +80,14 @@ test('refuses a file that is too large, too long or too wide', async () => {
     'over 200,000 rows',
   );
   await expect(read(header + ','.repeat(1_000_000))).rejects.toThrow('Row 2 is too long');
+});
+
+test('a long file keeps its row numbers and its quoted values', async () => {
+  const names = Array.from({ length: 20_000 }, (_, n) => `Tea "${n}", ${'é'.repeat(n % 7)}.`);
+  const lines = names.map((name, n) => `P${n},"${name.replaceAll('"', '""')}",5,"a\r\nb"`);
+  const rows = await read(['sku,name,price,remark', ...lines].join('\r\n'));
+  expect(rows.map((row) => row.name)).toEqual(names);
+  expect(rows.at(-1).number).toBe(20_001);
 });
 
 const text = (value) => `<c t="inlineStr"><is><t>${value}</t></is></c>`;

@@ -27,8 +27,8 @@ export interface Layout {
   wants(name: string): boolean;
 }
 
-/** Told how many rows have been read, and then saved, out of `total` once that is known. */
-export type Progress = (stage: 'read' | 'saved', rows: number, total?: number) => void;
+/** Told how many rows have been read, and then saved, out of `total`. */
+export type Progress = (stage: 'read' | 'saved', rows: number, total: number) => void;
 
 export const ROWS_A_STEP = 10_000;
 const HEADER_WITHIN = 50;
@@ -74,6 +74,19 @@ async function findHeaders(grids: Grid[], required: readonly string[]) {
   );
 }
 
+/** A pass that keeps nothing, so that a file past the limits is refused before it fills memory. */
+async function countRows(grid: Grid, after: number, width: number): Promise<number> {
+  let count = 0;
+  await grid.scan(({ number }) => {
+    if (number > after && ++count > LIMITS.importRows)
+      throw tooMuch(`has over ${LIMITS.importRows.toLocaleString('en')} rows`);
+    if (count * width > MAX_CELLS)
+      throw tooMuch(`has over ${MAX_CELLS.toLocaleString('en')} cells`);
+  });
+  if (count === 0) throw invalid('file', 'The file has no rows under its header.');
+  return count;
+}
+
 /** Reads a CSV or xlsx file as spreadsheets save it. A row's values line up with `columns`. */
 export async function readSheet(
   bytes: Uint8Array,
@@ -91,17 +104,13 @@ export async function readSheet(
   }
   const width = (headed.at(-1)?.at ?? 0) + 1;
 
+  const total = await countRows(header.grid, header.number, columns.length);
   const rows: Line[] = [];
   const problems = new Problems();
   await header.grid.scan(({ number, values }) => {
     if (number <= header.number) return;
     const count = rows.length + problems.count + 1;
-    if (count > LIMITS.importRows)
-      throw tooMuch(`has over ${LIMITS.importRows.toLocaleString('en')} rows`);
-    if (count * columns.length > MAX_CELLS)
-      throw tooMuch(`has over ${MAX_CELLS.toLocaleString('en')} cells`);
-    if (count % ROWS_A_STEP === 0) progress?.('read', count);
-
+    if (count % ROWS_A_STEP === 0) progress?.('read', count, total);
     const stray = values.slice(width).find((cell) => textOf(cell) !== '');
     if (stray === undefined) {
       rows.push({ number, values: columns.map(({ at }): Cell => values[at] ?? '') });
@@ -111,8 +120,6 @@ export async function readSheet(
       'It has no heading. Give it one, or put quotation marks around a value that contains the separator.';
     problems.add({ row: number, column: 'extra value', value: textOf(stray), cause });
   });
-  if (rows.length + problems.count === 0)
-    throw invalid('file', 'The file has no rows under its header.');
   return {
     columns,
     rows,

@@ -35,16 +35,18 @@ export const storedText = (text: string): string =>
     text.replace(/_x([\da-f]{4})_/gi, (_, code: string) => String.fromCharCode(parseInt(code, 16))),
   );
 
+export type SharedStrings = (index: number) => string | undefined;
+
 export interface StoredCell {
   type?: string;
   format?: NumberFormat;
   hasFormula: boolean;
-  content: string;
 }
 
 export function cellValue(
-  { type = 'n', format, hasFormula, content }: StoredCell,
-  sharedStrings: readonly string[],
+  { type = 'n', format, hasFormula }: StoredCell,
+  content: string,
+  sharedStrings: SharedStrings,
 ): Cell {
   if (type === 'str' || type === 'inlineStr') return storedText(content);
   if (content === '') {
@@ -54,7 +56,7 @@ export function cellValue(
   if (type === 'b') return content === '1' ? 'TRUE' : 'FALSE';
   if (type === 'd') return aDate(content);
   const value = Number(content);
-  const cell = type === 's' ? sharedStrings[value] : (format?.(value) ?? value);
+  const cell = type === 's' ? sharedStrings(value) : (format?.(value) ?? value);
   if (cell !== undefined && Number.isFinite(value)) return cell;
   return { shown: content, cause: 'The cell holds an error. Mend it, or type its value.' };
 }

@@ -2,24 +2,28 @@ import { posix } from 'node:path';
 
 import { invalid } from '../refusal';
 import { localName, openArchive, tooLargeUnpacked, type ReadPart } from './archive';
-import { MAX_COLUMNS, type Grid, type Line } from './cells';
 import {
   builtInFormat,
   cellValue,
   numberFormat,
   storedText,
   type NumberFormat,
+  type SharedStrings,
   type StoredCell,
 } from './xlsx-values';
 
+import type { Grid, Line } from './cells';
+
+const MAX_COLUMNS = 256;
 const MAX_STRINGS = 1_000_000;
+const STRING_BYTES = 32 * 2 ** 20;
 const MAX_CHARACTERS = 20_000_000;
 /** Excel's own limit on cell formats. No list of sheets or parts is longer. */
 const MAX_LISTED = 65_536;
 
 interface Workbook {
   read: ReadPart;
-  strings: string[];
+  strings: SharedStrings;
   formats: NumberFormat[];
 }
 
@@ -55,26 +59,35 @@ function textCollector() {
       collected += text;
     },
     take(): string {
-      // A copy, because a slice would keep the whole chunk of XML around it in memory.
-      const taken = Buffer.from(collected).toString();
+      const taken = collected;
       collected = '';
       return taken;
     },
   };
 }
 
-async function readStrings(read: ReadPart, path: string): Promise<string[]> {
-  const strings: string[] = [];
+/** Packed in one buffer: as separate strings they would take several times the memory. */
+async function readStrings(read: ReadPart, path: string): Promise<SharedStrings> {
+  const packed = Buffer.allocUnsafe(STRING_BYTES);
+  const starts = new Uint32Array(MAX_STRINGS + 1);
+  let [count, end] = [0, 0];
   const { mark, text, take } = textCollector();
   await read(path, {
     open: (name) => mark(name, true),
     text,
     close(name) {
       mark(name, false);
-      if (name === 'si' && strings.push(storedText(take())) > MAX_STRINGS) throw tooLargeUnpacked();
+      if (name !== 'si') return;
+      const value = storedText(take());
+      if (++count > MAX_STRINGS || end + Buffer.byteLength(value) > STRING_BYTES)
+        throw tooLargeUnpacked();
+      starts[count] = end += packed.write(value, end);
     },
   });
-  return strings;
+  return (index) =>
+    index >= 0 && index < count
+      ? packed.toString('utf8', starts[index], starts[index + 1])
+      : undefined;
 }
 
 async function readFormats(read: ReadPart, path: string): Promise<NumberFormat[]> {
@@ -86,16 +99,17 @@ async function readFormats(read: ReadPart, path: string): Promise<NumberFormat[]
 }
 
 /** `C7` is in column 2. */
-const columnOf = (reference: string): number =>
-  [...reference.replace(/\d+$/, '')].reduce(
-    (sum, letter) => sum * 26 + parseInt(letter, 36) - 9,
-    0,
-  ) - 1;
+function columnOf(reference: string): number {
+  let column = 0;
+  for (let at = 0; reference.charCodeAt(at) > 64; at++)
+    column = column * 26 + (reference.charCodeAt(at) % 32);
+  return column - 1;
+}
 
 function scanSheet(book: Workbook, path: string, visit: (line: Line) => void, last = Infinity) {
   const { mark, text, take } = textCollector();
   let line: Line = { number: 0, values: [] };
-  let cell: Omit<StoredCell, 'content'> = { hasFormula: false };
+  let cell: StoredCell = { hasFormula: false };
   let column = -1;
   return book.read(path, {
     open(name, { r, s, t }) {
@@ -107,7 +121,7 @@ function scanSheet(book: Workbook, path: string, visit: (line: Line) => void, la
       }
       if (name === 'c') {
         column = r ? columnOf(r) : column + 1;
-        cell = { type: t, format: book.formats[Number(s)], hasFormula: false };
+        cell = { type: t, format: book.formats[Number(s ?? 0)], hasFormula: false };
       }
     },
     text,
@@ -115,9 +129,11 @@ function scanSheet(book: Workbook, path: string, visit: (line: Line) => void, la
       mark(name, false);
       if (name === 'row' && line.values.length > 0 && line.number <= last) visit(line);
       if (name !== 'c') return;
-      if (!(column >= 0 && column < MAX_COLUMNS)) throw new RangeError('No such column');
-      const value = cellValue({ ...cell, content: take() }, book.strings);
-      if (value !== '') line.values[column] = value;
+      const value = cellValue(cell, take(), book.strings);
+      if (value === '') return;
+      if (column < MAX_COLUMNS) line.values[column] = value;
+      else if (last === Infinity)
+        throw invalid('file', `Row ${line.number} has over ${MAX_COLUMNS} columns.`);
     },
     done: () => line.number > last,
   });
