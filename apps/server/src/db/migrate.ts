@@ -5,6 +5,7 @@ import { office } from './migrations/0002-office';
 import { invoices } from './migrations/0003-invoices';
 import { warehouse } from './migrations/0004-warehouse';
 import { captures } from './migrations/0005-captures';
+import { people } from './migrations/0006-people';
 import { createBuilder, type Builder } from './migrations/builder';
 
 import type { Database } from './open';
@@ -16,6 +17,7 @@ const MIGRATIONS: Record<string, (builder: Builder) => Promise<void>> = {
   '0003-invoices': invoices,
   '0004-warehouse': warehouse,
   '0005-captures': captures,
+  '0006-people': people,
 };
 
 export async function migrate({ db, engine }: Database): Promise<void> {

@@ -1,6 +1,7 @@
 import type { CaptureTables } from './tables-captures';
 import type { InvoiceTables } from './tables-invoices';
 import type { OfficeTables } from './tables-office';
+import type { PeopleTables } from './tables-people';
 import type { WarehouseTables } from './tables-warehouse';
 import type { Membership, Payback, Product, Sale, ShiftSummary } from '@companion/core';
 
@@ -10,7 +11,8 @@ export type Json = string;
 
 export const flag = (on: boolean): Flag => (on ? 1 : 0);
 
-export interface Tables extends CaptureTables, WarehouseTables, OfficeTables, InvoiceTables {
+export interface Tables
+  extends PeopleTables, CaptureTables, WarehouseTables, OfficeTables, InvoiceTables {
   site: { id: number; epoch: string };
   users: {
     id: string;
