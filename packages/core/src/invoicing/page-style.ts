@@ -52,13 +52,15 @@ header .name { margin-top: 3pt; }
 .parties > div { padding-top: 9pt; }
 .parties > .headline { padding: 9pt 12pt; border-radius: 8pt; background: ${TINT}; }
 .headline p { font-size: 14pt; line-height: 1.15; font-weight: 700; }
-.grid th, .grid td { padding: 5pt 8pt; vertical-align: top; }
+.grid th, .grid td { padding: 4pt 8pt; vertical-align: top; }
 .grid td { border-bottom: 0.5pt solid ${RULE}; }
 .grid .wide { width: 100%; }
 .grid .tight { white-space: nowrap; }
+.lines .figure:not(:first-child) { padding-left: 12pt; }
 .lines th { padding-block: 6pt; color: #FFFFFF; background: ${BLUE}; }
 .closing { padding-top: 10pt; break-inside: avoid; break-before: avoid; }
-.remarks > * { margin: 3pt 0 0 8pt; }
+.remarks > * { margin: 4pt 0 0 8pt; }
+.remarks > h2 { margin-top: 5pt; }
 .sums { width: auto; min-width: 210pt; white-space: nowrap; }
 .sums th, .sums td { padding: 3pt 8pt; }
 .sums th { color: ${QUIET}; }

@@ -67,6 +67,7 @@ function sums(invoice: Invoice, money: Currency): string {
     row('Subtotal', groupedAmount(subtotal, money)),
     ...[...taxes]
       .filter(([percent]) => percent !== '0' || taxes.size === 1)
+      .sort(([a], [b]) => Number(a) - Number(b))
       .map(([percent, tax]) => row(`Tax at ${percent}%`, groupedAmount(tax, money))),
     row('Total', formatAmount(total, money), 'strong'),
     less('Goods returned', credited),
