@@ -9,6 +9,7 @@ export interface Face {
   has(codePoint: number): boolean;
 }
 
+// fontkit and the fonts read files of their own, so the root package installs them unbundled.
 function loadFace(file: string): Face {
   const bytes = readFileSync(createRequire(import.meta.url).resolve(file));
   const font = create(bytes);
