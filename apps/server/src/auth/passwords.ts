@@ -47,6 +47,7 @@ export function storePassword(
 ): Promise<void> {
   return transact(site, async ({ db }) => {
     await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+    await db.deleteFrom('resetLinks').where('userId', '=', userId).execute();
     await db
       .deleteFrom('sessions')
       .where('userId', '=', userId)

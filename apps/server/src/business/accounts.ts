@@ -4,9 +4,9 @@ import { flag } from '../db/tables';
 import { invalid } from '../refusal';
 
 import type { Site } from '../site';
-import type { Module, Permission, Role } from '@companion/core';
+import type { Currency, Module, Permission, Role } from '@companion/core';
 
-/** These three check no permission: they are what a first owner, with no membership yet, is made of. */
+/** The three `create` functions check no permission: they are what a first owner, with no membership yet, is made of. */
 export async function createUser(
   site: Site,
   person: { email: string; displayName: string; passwordHash: string | null },
@@ -29,17 +29,20 @@ export interface NewBusiness {
   receiptFooter?: string;
 }
 
+export function currencyOf(code: string): Currency {
+  const known = isoCurrency(code);
+  if (!known) throw invalid('currency', 'Choose an ISO 4217 currency.');
+  return { currency: known.code, currencyDigits: known.digits };
+}
+
 export async function createTenant(site: Site, business: NewBusiness): Promise<string> {
-  const currency = isoCurrency(business.currency);
-  if (!currency) throw invalid('currency', 'Choose an ISO 4217 currency.');
   const id = site.newId();
   await site.db
     .insertInto('tenants')
     .values({
       id,
       name: business.name,
-      currency: currency.code,
-      currencyDigits: currency.digits,
+      ...currencyOf(business.currency),
       timeZone: business.timeZone,
       modules: JSON.stringify(business.modules),
       workingDays: JSON.stringify([1, 2, 3, 4, 5]),
@@ -53,6 +56,7 @@ export async function createTenant(site: Site, business: NewBusiness): Promise<s
 }
 
 export interface NewMembership {
+  id?: string;
   userId: string;
   tenantId: string;
   role: Role;
@@ -62,9 +66,8 @@ export interface NewMembership {
 
 export async function createMembership(
   site: Site,
-  { userId, tenantId, role, grants = [], locationIds }: NewMembership,
+  { id = site.newId(), userId, tenantId, role, grants = [], locationIds }: NewMembership,
 ): Promise<string> {
-  const id = site.newId();
   await site.db
     .insertInto('memberships')
     .values({

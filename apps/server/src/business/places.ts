@@ -1,10 +1,9 @@
-import { toMilli, type Location, type Register } from '@companion/core';
+import { type Location, type Register } from '@companion/core';
 
 import { demand, write, type Actor } from '../auth/actor';
-import { loadProducts } from '../catalogue/products';
 import { flag } from '../db/tables';
-import { found } from '../refusal';
-import { usableLocation } from '../stock/locations';
+import { found, invalid } from '../refusal';
+import { permittedLocations, usableLocation } from '../stock/locations';
 
 export async function nextNumber(
   { db, tenantId }: Actor,
@@ -34,6 +33,21 @@ export function addLocation(
   });
 }
 
+export function everyLocation(actor: Actor): Promise<Location[]> {
+  demand(actor, 'business.setup', 'catalogue.manage');
+  return permittedLocations(actor).orderBy('number').execute();
+}
+
+export async function editLocation(
+  actor: Actor,
+  id: string,
+  { name, type }: Pick<Location, 'name' | 'type'>,
+): Promise<void> {
+  demand(actor, 'business.setup');
+  await usableLocation(actor, id);
+  await actor.db.updateTable('locations').set({ name, type }).where('id', '=', id).execute();
+}
+
 export type RegisterDetails = Pick<
   Register,
   | 'name'
@@ -44,6 +58,14 @@ export type RegisterDetails = Pick<
   | 'maxOfflineTotal'
 >;
 
+export type RegisterSetup = RegisterDetails & { id: string; locationName: string };
+
+const toRow = (details: RegisterDetails) => ({
+  ...details,
+  offlineEnabled: flag(details.offlineEnabled),
+  allocationsRequired: flag(details.allocationsRequired),
+});
+
 export function addRegister(actor: Actor, details: RegisterDetails): Promise<string> {
   demand(actor, 'business.setup');
   return write(actor, async (inside) => {
@@ -52,40 +74,52 @@ export function addRegister(actor: Actor, details: RegisterDetails): Promise<str
     await inside.db
       .insertInto('registers')
       .values({
-        ...details,
+        ...toRow(details),
         id,
         tenantId: inside.tenantId,
         number: await nextNumber(inside, 'registers'),
-        offlineEnabled: flag(details.offlineEnabled),
-        allocationsRequired: flag(details.allocationsRequired),
       })
       .execute();
     return id;
   });
 }
 
-/** Gives a register a fixed allocation of one product, in place of its equal share. */
-export function overrideAllocation(
-  actor: Actor,
-  { registerId, productId, qty }: { registerId: string; productId: string; qty: string },
-): Promise<void> {
+export async function everyRegister(actor: Actor): Promise<RegisterSetup[]> {
   demand(actor, 'business.setup');
+  const rows = await actor.db
+    .selectFrom('registers')
+    .innerJoin('locations', 'locations.id', 'registers.locationId')
+    .selectAll('registers')
+    .select('locations.name as locationName')
+    .where('registers.tenantId', '=', actor.tenantId)
+    .orderBy('registers.number')
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    offlineEnabled: row.offlineEnabled === 1,
+    allocationsRequired: row.allocationsRequired === 1,
+  }));
+}
+
+export const findRegister = async (actor: Actor, id: string): Promise<RegisterSetup> =>
+  found(
+    (await everyRegister(actor)).find((register) => register.id === id),
+    'register',
+  );
+
+/** A live shift keeps the terms that it was given; the next one gets these. */
+export function editRegister(actor: Actor, id: string, details: RegisterDetails): Promise<void> {
   return write(actor, async (inside) => {
-    const { db, tenantId } = inside;
-    found(
-      await db
-        .selectFrom('registers')
-        .select('id')
-        .where((eb) => eb.and({ id: registerId, tenantId }))
-        .executeTakeFirst(),
-      'register',
-    );
-    found((await loadProducts(inside, [productId])).get(productId), 'product');
-    const milli = toMilli(qty);
-    await db
-      .insertInto('allocationOverrides')
-      .values({ registerId, productId, milli })
-      .onConflict((clash) => clash.columns(['registerId', 'productId']).doUpdateSet({ milli }))
-      .execute();
+    const { locationId } = await findRegister(inside, id);
+    await usableLocation(inside, details.locationId);
+    const live = await inside.db
+      .selectFrom('shifts')
+      .select('id')
+      .where('registerId', '=', id)
+      .where('closedAt', 'is', null)
+      .executeTakeFirst();
+    if (live && locationId !== details.locationId)
+      throw invalid('locationId', "Close this register's shift before moving it.");
+    await inside.db.updateTable('registers').set(toRow(details)).where('id', '=', id).execute();
   });
 }

@@ -4,6 +4,9 @@ import { demand, type Actor } from '../auth/actor';
 import { byId, selectIn } from '../db/bulk';
 import { matching, pageOf } from '../db/paging';
 import { found } from '../refusal';
+import { nowIso } from '../site';
+
+import type { Row } from '../db/tables';
 
 const EDITORS: Permission[] = ['invoice.draft', 'pos.credit', 'catalogue.manage'];
 
@@ -12,13 +15,16 @@ const customersOf = ({ db, tenantId }: Actor) =>
 
 export function listCustomers(
   actor: Actor,
-  query: PageQuery & { q?: string },
+  query: PageQuery & { q?: string; archived?: boolean },
 ): Promise<Page<Customer>> {
   demand(actor, 'invoice.view', ...EDITORS);
-  return pageOf(customersOf(actor).where(matching('search', query.q)), { by: 'search' }, query);
+  const customers = customersOf(actor)
+    .where('archivedAt', query.archived ? 'is not' : 'is', null)
+    .where(matching('search', query.q));
+  return pageOf(customers, { by: 'search' }, query);
 }
 
-export async function findCustomer(actor: Actor, id: string): Promise<Customer> {
+export async function findCustomer(actor: Actor, id: string): Promise<Row<'customers'>> {
   return found(await customersOf(actor).where('id', '=', id).executeTakeFirst(), 'customer');
 }
 
@@ -68,4 +74,18 @@ export async function addCustomer(
   const customer = { id: actor.newId(), tenantId: actor.tenantId, name, email };
   await storeCustomer(actor, customer.id, customer);
   return customer;
+}
+
+export async function editCustomer(actor: Actor, id: string, details: Details): Promise<void> {
+  demand(actor, 'catalogue.manage');
+  await findCustomer(actor, id);
+  await storeCustomer(actor, id, details, true);
+}
+
+/** An archived customer leaves the lists, and keeps their invoices. */
+export async function archiveCustomer(actor: Actor, id: string, archived: boolean): Promise<void> {
+  demand(actor, 'catalogue.manage');
+  await findCustomer(actor, id);
+  const archivedAt = archived ? nowIso(actor) : null;
+  await actor.db.updateTable('customers').set({ archivedAt }).where('id', '=', id).execute();
 }

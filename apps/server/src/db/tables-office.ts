@@ -21,4 +21,14 @@ export interface OfficeTables {
     expiresAt: string;
     issuedBy: string;
   };
+  stagedImports: {
+    id: string;
+    membershipId: string;
+    /** What the file is to be imported into. */
+    target: string;
+    createdAt: string;
+    /** The file's name, the options chosen and its preview, as JSON. */
+    details: string;
+    bytes: Buffer;
+  };
 }

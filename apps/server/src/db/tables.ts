@@ -72,7 +72,14 @@ export interface Tables
     /** Order of creation within the business. */
     number: number;
   };
-  customers: { id: string; tenantId: string; name: string; email: string | null; search: string };
+  customers: {
+    id: string;
+    tenantId: string;
+    name: string;
+    email: string | null;
+    search: string;
+    archivedAt: string | null;
+  };
   products: {
     id: string;
     tenantId: string;

@@ -71,6 +71,9 @@ async function managedRow(actor: Actor, id: string): Promise<DocumentRow> {
   return found(row, 'document');
 }
 
+export const getDocument = async (actor: Actor, id: string): Promise<StaffDocument> =>
+  toDocument(await managedRow(actor, id));
+
 export const documentFile = async (actor: Actor, id: string): Promise<Uint8Array> =>
   readFile(actor, (await managedRow(actor, id)).fileId);
 

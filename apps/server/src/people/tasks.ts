@@ -103,6 +103,11 @@ export function addTask(
   });
 }
 
+export function getTask(actor: Actor, id: string): Promise<Task> {
+  demand(actor, 'hr.manage');
+  return findTask(actor, id);
+}
+
 export function removeTask(actor: Actor, id: string): Promise<void> {
   demand(actor, 'hr.manage');
   return write(actor, async (inside) => {

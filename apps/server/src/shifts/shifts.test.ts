@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { salesApi, shiftsApi, toIso } from '@companion/core';
 import { describe, expect, test } from 'vitest';
 
-import { addRegister, overrideAllocation } from '../business/places';
+import { overrideAllocation } from '../business/overrides';
+import { addRegister } from '../business/places';
 import { onHand, startShift } from '../testing/selling';
 import { openWorld } from '../testing/world';
 

@@ -104,7 +104,14 @@ async function catalogue({ table }: Builder): Promise<void> {
   );
   await table(
     'customers',
-    { id: 'text', tenantId: 'text', name: 'text', email: 'text?', search: 'text' },
+    {
+      id: 'text',
+      tenantId: 'text',
+      name: 'text',
+      email: 'text?',
+      search: 'text',
+      archivedAt: 'text?',
+    },
     { key: ['id'], references: [OF_TENANT], indexes: [{ columns: ['tenantId', 'search', 'id'] }] },
   );
   await table(

@@ -30,4 +30,16 @@ export async function office({ table }: Builder): Promise<void> {
       ],
     },
   );
+  await table(
+    'stagedImports',
+    {
+      id: 'text',
+      membershipId: 'text',
+      target: 'text',
+      createdAt: 'text',
+      details: 'text',
+      bytes: 'bytes',
+    },
+    { key: ['id'] },
+  );
 }

@@ -1,0 +1,35 @@
+import { businessPages } from './business';
+import { capturePages } from './captures';
+import { customerPages } from './customers';
+import { employeePages } from './employees';
+import { homePage } from './home';
+import { invoicePages } from './invoices';
+import { payRunPages } from './pay-runs';
+import { payslipPages } from './payslips';
+import { peoplePages } from './people';
+import { placePages } from './places';
+import { productImportPages } from './product-import';
+import { productPages } from './products';
+import { requestPages } from './requests';
+import { workplacePages } from './workplace';
+
+export { entryPages as OPEN_PAGES } from './entry';
+
+/** In the menu's order. A fixed path comes before an `:id` that would match it. */
+const pages = [
+  productImportPages,
+  productPages,
+  customerPages,
+  invoicePages,
+  capturePages,
+  requestPages,
+  employeePages,
+  payRunPages,
+  payslipPages,
+  workplacePages,
+  businessPages,
+  placePages,
+  peoplePages,
+].flat();
+
+export const PAGES = [homePage(pages), ...pages];
