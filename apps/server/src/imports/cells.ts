@@ -31,4 +31,4 @@ export const tidy = (text: string): string =>
   text
     .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
     .trim()
-    .replace(/^'(?='*[=+@-])/, '');
+    .replace(/^'(?=[\s']*[=+@-])/, '');

@@ -115,3 +115,7 @@ export function numberReaders(
     },
   };
 }
+
+/** Writes a plain decimal so that it is read back one way: `1.125` becomes `1.1250`. */
+export const unambiguous = (decimal: string): string =>
+  TWO_WAYS.test(decimal.replace('-', '')) ? `${decimal}0` : decimal;
