@@ -1,59 +1,11 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
-import { POSTGRES_URL, scratchSchema } from '../testing/database';
-
-const MAIN = fileURLToPath(new URL('main.ts', import.meta.url));
-
-function scratchFolder() {
-  const folder = mkdtempSync(join(tmpdir(), 'companion-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  return folder;
-}
-
-async function scratchStorage() {
-  if (!POSTGRES_URL) return ['--data', scratchFolder()];
-  const { url, drop } = await scratchSchema();
-  onTestFinished(drop);
-  return ['--database-url', url];
-}
-
-function companion(...args) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args]);
-  const output = { stdout: '', stderr: '' };
-  for (const name of ['stdout', 'stderr']) child[name].on('data', (text) => (output[name] += text));
-  const ended = once(child, 'close').then(([code]) => ({ code, ...output }));
-  const stop = (signal = 'SIGTERM') => {
-    child.kill(signal);
-    return ended;
-  };
-  onTestFinished(() => stop());
-  return {
-    ended,
-    stop,
-    printed: Promise.race([once(child.stdout, 'data'), ended]).then(() => output),
-  };
-}
-
-async function start(...args) {
-  const { printed, stop } = companion(...args, '--port', '0');
-  const { stdout, stderr } = await printed;
-  expect(stdout, stderr).toMatch(/^Business Companion is at http:\/\/127\.0\.0\.1:\d+\/\n/);
-  const [address, link] = stdout.match(/http:\S+/g);
-  return { stdout, address, link, stop };
-}
-
-const refusal = (words) => ({
-  code: 1,
-  stdout: '',
-  stderr: expect.stringMatching(new RegExp(`^.*${words}.*\n$`)),
-});
+import { companion, refusal, scratchFolder, scratchStorage, start } from '../testing/command';
 
 test('a new server is set up by its link, takes an import while it runs, and is no demo', async () => {
   const storage = await scratchStorage();
@@ -116,4 +68,20 @@ test('an import into a mistyped folder creates nothing', async () => {
   );
   expect(await ended).toEqual(refusal('no database'));
   expect(existsSync(data)).toBe(false);
+});
+
+test('SIGTERM lets a request that is under way finish, and closes the database', async () => {
+  const data = scratchFolder();
+  const { address, stop } = await start('demo', '--data', data);
+  const headers = { Expect: '100-continue' };
+  const login = request(`${address}api/auth/login`, { method: 'POST', headers });
+  await once(login, 'continue');
+  const stopped = stop();
+  await vi.waitFor(() => expect(fetch(`${address}api/health`)).rejects.toThrow(), 4000);
+  const device = { deviceId: 'test', deviceName: 'Test' };
+  login.end(JSON.stringify({ email: 'owner@demo.test', password: 'demo-password', ...device }));
+  const [response] = await once(login, 'response');
+  expect(response.resume().statusCode).toBe(200);
+  expect((await stopped).code).toBe(0);
+  expect(readdirSync(data)).toEqual(['companion.sqlite']);
 });

@@ -1,9 +1,12 @@
-import { chmodSync, existsSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { Command } from 'commander';
 import { destination, pino } from 'pino';
 
+import { backUp } from '../backup/backup';
+import { databaseFile, fileStamp, makeDataFolder } from '../backup/files';
+import { schemaAge } from '../backup/version';
 import { connectSqlite, openPostgres, openSqlite, type Database } from '../db/open';
 import { openSite, type Site } from '../site';
 import { reasonOf } from './failure';
@@ -11,28 +14,41 @@ import { reasonOf } from './failure';
 export interface StorageOptions {
   data: string;
   databaseUrl?: string;
+  backedUp?: boolean;
 }
 
 export const storageCommand = (name: string, folder = 'data'): Command =>
   new Command(name)
     .option('--data <dir>', 'folder of the embedded database', folder)
-    .option('--database-url <url>', 'use this PostgreSQL database instead');
-
-const databaseFile = (folder: string): string => join(folder, 'companion.sqlite');
+    .option('--database-url <url>', 'use this PostgreSQL database instead')
+    .option('--backed-up', 'let this version upgrade the tables of a PostgreSQL database');
 
 function openEmbedded(folder: string): Database {
-  mkdirSync(folder, { recursive: true, mode: 0o700 });
-  // A folder that already holds other things is not ours to close.
-  if (readdirSync(folder).length === 0) chmodSync(folder, 0o700);
+  makeDataFolder(folder);
   const file = databaseFile(folder);
   if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
   return openSqlite(connectSqlite(file));
 }
 
-async function open({ data, databaseUrl }: StorageOptions): Promise<Site> {
+/** No migration runs without a backup. PostgreSQL's is for its administrator to make. */
+function secureBeforeUpgrade({ data, databaseUrl, backedUp }: StorageOptions): void {
+  if (!databaseUrl) {
+    const file = join(data, `before-upgrade-${fileStamp()}.sqlite`);
+    backUp(databaseFile(data), file);
+    process.stderr.write(`Upgrading the database. It was first backed up to ${file}.\n`);
+  } else if (!backedUp) {
+    throw new Error(
+      'This version must upgrade its tables. Back it up with pg_dump, then add --backed-up once.',
+    );
+  }
+}
+
+async function open(options: StorageOptions): Promise<Site> {
+  const { data, databaseUrl } = options;
   let database: Database | undefined;
   try {
     database = databaseUrl ? openPostgres(databaseUrl) : openEmbedded(data);
+    if ((await schemaAge(database)) === 'older') secureBeforeUpgrade(options);
     return await openSite(database, { log: pino(destination({ fd: 2, sync: true })) });
   } catch (cause) {
     await database?.db.destroy();

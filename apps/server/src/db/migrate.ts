@@ -11,7 +11,7 @@ import { createBuilder, type Builder } from './migrations/builder';
 import type { Database } from './open';
 
 /** A released migration never changes. Add a new one at the end. */
-const MIGRATIONS: Record<string, (builder: Builder) => Promise<void>> = {
+export const MIGRATIONS: Record<string, (builder: Builder) => Promise<void>> = {
   '0001-accounts-and-till': accountsAndTill,
   '0002-office': office,
   '0003-invoices': invoices,
