@@ -18,7 +18,7 @@ function copyDatabase(source: string, target: string): void {
 /** Throws unless every page, index and constraint of the database is sound. */
 export function checkIntegrity(connection: Sqlite.Database): void {
   const verdict = connection.pragma('integrity_check(1)', { simple: true });
-  if (verdict !== 'ok') throw new Error(`It is damaged (${verdict}).`);
+  if (verdict !== 'ok') throw new Error('It is damaged.', { cause: verdict });
 }
 
 /** The target appears only once it is whole and checked. Stored files are in the database. */

@@ -6,10 +6,12 @@ import Sqlite from 'better-sqlite3';
 import { Migrator, sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { liveReset } from '../auth/links';
 import { databaseFile } from '../backup/files';
 import { MIGRATIONS } from '../db/migrate';
 import { createBuilder } from '../db/migrations/builder';
 import { connectSqlite, openPostgres, openSqlite } from '../db/open';
+import { openSite } from '../site';
 import { companion, refusal, scratchFolder, scratchStorage, start } from '../testing/command';
 import { remoteManager } from '../testing/remote';
 
@@ -57,16 +59,21 @@ test('a backup made while serving is restored, and what it lacks can be uploaded
   expect(await shift.onHand()).toBe(stock - 3);
 });
 
-/** A database as the first version of the program left it. */
-async function oldDatabase([option, place]) {
-  const { db, engine } =
+function connect([option, place]) {
+  const database =
     option === '--data' ? openSqlite(connectSqlite(databaseFile(place))) : openPostgres(place);
-  onTestFinished(() => db.destroy());
+  onTestFinished(() => database.db.destroy());
+  return database;
+}
+
+/** A database as the first version of the program left it. */
+async function oldDatabase(storage) {
+  const { db, engine } = connect(storage);
   const [[name, build]] = Object.entries(MIGRATIONS);
   const migrations = { [name]: { up: (connection) => build(createBuilder(connection, engine)) } };
   const { error } = await new Migrator({
     db,
-    migrationTableSchema: /search_path%3D(\w+)/.exec(place)?.[1],
+    migrationTableSchema: /search_path%3D(\w+)/.exec(storage[1])?.[1],
     provider: { getMigrations: async () => migrations },
   }).migrateToLatest();
   expect(error).toBeUndefined();
@@ -112,18 +119,20 @@ test('no upgrade runs without a backup, and a newer database is refused', async 
   expect(await run(...serve)).toEqual(refusal('newer version'));
 });
 
-test('a reset link opens its page, and marking a restore ends sign-ins and links', async () => {
+test('a reset link is printed, and marking a restore ends sign-ins and links', async () => {
   const storage = await scratchStorage();
   const { address } = await start('demo', ...storage);
   const { api } = await remoteManager(() => address);
   const reset = (email) => run('reset-password', email, '--url', address, ...storage);
   expect(await reset('stranger@demo.test')).toEqual(refusal('not found'));
   const [link] = /http\S+/.exec((await reset('Owner@demo.test')).stdout);
-  expect((await fetch(link)).status).toBe(200);
+  const site = await openSite(connect(storage));
+  const token = link.replace(`${address}office/reset/`, '');
+  expect(await liveReset(site, token)).toMatchObject({ email: 'owner@demo.test' });
 
   expect(await run('mark-restored', ...storage)).toMatchObject({ code: 0 });
   expect(await checkIn(api)).toEqual(SIGNED_OUT);
-  expect((await fetch(link)).status).toBe(404);
+  await expect(liveReset(site, token)).rejects.toMatchObject({ code: 'dead_link' });
 });
 
 test('PostgreSQL is pointed to its own tools', async () => {

@@ -32,6 +32,7 @@ export type Progress = (stage: 'read' | 'saved', rows: number, total: number) =>
 
 export const ROWS_A_STEP = 10_000;
 const HEADER_WITHIN = 50;
+const LONGEST_HEADING = 200;
 const MAX_CELLS = 2_000_000;
 
 const columnName = (heading: string): string =>
@@ -55,10 +56,12 @@ async function findHeaders(grids: Grid[], required: readonly string[]) {
   for (const grid of grids) {
     await grid.scan(({ number, values }) => {
       if (found.at(-1)?.grid === grid) return;
-      const columns = Array.from(values, textOf).map((heading) => ({
-        heading,
-        name: columnName(heading),
-      }));
+      const columns = Array.from(values, (cell) => textOf(cell).slice(0, LONGEST_HEADING)).map(
+        (heading) => ({
+          heading,
+          name: columnName(heading),
+        }),
+      );
       const missing = required.filter((name) => !columns.some((column) => column.name === name));
       if (missing.length < closest.length) closest = missing;
       if (missing.length === 0) found.push({ grid, number, columns });
@@ -105,12 +108,17 @@ export async function readSheet(
   const width = (headed.at(-1)?.at ?? 0) + 1;
 
   const total = await countRows(header.grid, header.number, columns.length);
+  const unheaded = header.columns.flatMap(({ heading }, at) => (heading || at >= width ? [] : at));
+  const notes = new Set(
+    skipped.map((name) => `The sheet "${name}" was not read. Import it separately.`),
+  );
   const rows: Line[] = [];
   const problems = new Problems();
   await header.grid.scan(({ number, values }) => {
     if (number <= header.number) return;
     const count = rows.length + problems.count + 1;
     if (count % ROWS_A_STEP === 0) progress?.('read', count, total);
+    if (unheaded.some((at) => values[at])) notes.add('A column without a heading is ignored.');
     const stray = values.slice(width).find((cell) => textOf(cell) !== '');
     if (stray === undefined) {
       rows.push({ number, values: columns.map(({ at }): Cell => values[at] ?? '') });
@@ -124,9 +132,7 @@ export async function readSheet(
     columns,
     rows,
     problems,
-    notes: new Set(
-      skipped.map((name) => `The sheet "${name}" was not read. Import it separately.`),
-    ),
+    notes,
     ignoredColumns: headed.filter(({ name }) => !wants(name)).map(({ heading }) => heading),
   };
 }
