@@ -14,11 +14,13 @@ test('a new server is set up by its link, takes an import while it runs, and is 
     displayName: 'Amina',
     email: 'amina@shop.test',
     password: 'a long password',
-    businessName: 'Corner Shop',
+    _form: 'main',
+    name: 'Corner Shop',
     currency: 'KES',
     timeZone: 'Africa/Nairobi',
   });
-  expect((await fetch(server.link, { method: 'POST', body })).status).toBe(201);
+  const sent = { method: 'POST', body, headers: { 'Sec-Fetch-Site': 'same-origin' } };
+  expect((await fetch(server.link, { ...sent, redirect: 'manual' })).status).toBe(303);
 
   const file = join(scratchFolder(), 'products.csv');
   writeFileSync(file, 'sku,name,price,stock\nA,Tea,5,3\n');
