@@ -16,7 +16,12 @@ import { readStored } from './records';
 import type { Ports } from './ports';
 
 const PAGE_SIZE = 1000;
-const position = z.object({ v: z.literal(1), revision: z.int(), epoch: z.string() });
+const position = z.object({
+  v: z.literal(1),
+  revision: z.int(),
+  epoch: z.string(),
+  pages: z.int(),
+});
 
 /** Products are stored as their values in this order, because a launch reads every byte. */
 const FIELDS = [
@@ -94,14 +99,16 @@ export class Catalogue {
   constructor(private readonly ports: Pick<Ports, 'pages' | 'api'>) {}
 
   async load(): Promise<void> {
-    const stored = new Map(await this.ports.pages.load());
-    const saved = readStored(position, stored.get('position'));
+    const { pages } = this.ports;
+    const saved = readStored(position, await pages.get('position'));
     if (!saved) return;
-    ({ revision: this.revision, epoch: this.epoch } = saved);
-    this.pages = Array.from(
-      { length: stored.size - 1 },
-      (_, index) => new Page(stored.get(`${index}`) ?? ''),
+    const texts = await Promise.all(
+      Array.from({ length: saved.pages }, (_, n) => pages.get(`${n}`)),
     );
+    // With a page missing the catalogue counts as never fetched, and the next contact brings it.
+    if (texts.includes(undefined)) return;
+    ({ revision: this.revision, epoch: this.epoch } = saved);
+    this.pages = texts.map((text = '') => new Page(text));
   }
 
   isAt(revision: number, epoch: string): boolean {
@@ -112,11 +119,15 @@ export class Catalogue {
     return this.find(0, searchWords(query), limit);
   }
 
-  /** By id, SKU or barcode exactly, then as a GTIN. */
-  byCode(code: string): Product[] {
+  byId(id: string): Product | undefined {
+    return this.find(1, [`\t${id}\t`], 1)[0];
+  }
+
+  /** By SKU or barcode exactly, then as a GTIN. `type` is the symbology, where a camera names it. */
+  byCode(code: string, type?: string): Product[] {
     const lookUp = (text: string): Product[] => (text ? this.find(1, [`\t${text}\t`], 10) : []);
     const exact = lookUp(fold(code));
-    return exact.length > 0 ? exact : gtinsOf(code).flatMap(lookUp);
+    return exact.length > 0 ? exact : [...new Set(gtinsOf(code, type).flatMap(lookUp))];
   }
 
   /** Fetches what changed. `progress` runs from 0 to 1. */
@@ -183,7 +194,7 @@ export class Catalogue {
     );
     await this.ports.pages.save([
       ...writes.filter(([, text], index) => text !== this.pages[index]?.text),
-      ['position', JSON.stringify({ v: 1, revision, epoch })],
+      ['position', JSON.stringify({ v: 1, revision, epoch, pages: pages.length })],
     ]);
     Object.assign(this, { pages, revision, epoch });
   }

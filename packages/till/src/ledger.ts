@@ -1,152 +1,163 @@
-import { addTo, stockUnits, toMilli, type OfflineUsage } from '@companion/core';
-
 import {
-  hasReceipt,
-  isQueued,
-  readStored,
-  tillRecord,
+  isSyncItem,
+  isUnsynced,
   type ClockRecord,
+  type ContactRecord,
   type SaleRecord,
   type ShiftRecord,
+  type SyncItem,
   type TillRecord,
 } from './records';
+import { bareRow, readRow, toRow } from './rows';
+import { ShiftUsage } from './usage';
 
 import type { JournalRow, Ports } from './ports';
 
-const isUnsynced = (record: SaleRecord): boolean =>
-  isQueued(record) || record.state === 'unconfirmed';
-
-function toRow(record: TillRecord): JournalRow {
-  const body = JSON.stringify(record);
-  if (record.kind !== 'sale') {
-    return {
-      id: record.id,
-      shiftId: '',
-      open: record.kind === 'shift' && record.ended ? 0 : 1,
-      body,
-    };
-  }
-  const open = isUnsynced(record) || record.state === 'rejected' ? 1 : 0;
-  return { id: record.id, shiftId: record.sale.shiftId, open, body };
-}
+/** These are rewritten at the next contact, so damage to them loses nothing. */
+const REPLACEABLE = ['clock', 'contact'];
 
 /** The journal as the till sees it. Memory changes only after a commit has succeeded. */
-export class Ledger implements OfflineUsage {
-  /** Unsettled sales, and every sale of the live shift. */
-  readonly sales = new Map<string, SaleRecord>();
-  readonly queued = new Set<string>();
+export class Ledger {
+  /** Whatever is unsettled, every entry of the live shift, and what has settled since launch. */
+  readonly items = new Map<string, SyncItem>();
+  /** The items that exist only on this device. */
+  readonly unsynced = new Map<string, SyncItem>();
   /** Unreadable records, left in the journal as they are. */
   readonly damaged = new Map<string, JournalRow>();
+  /** Rises with every change to the items. */
+  version = 0;
   shift?: ShiftRecord;
+  usage = new ShiftUsage();
   clock?: ClockRecord;
-  unconfirmed?: SaleRecord;
-  offlineTotal = 0;
-  lastSequence = 0;
-  private allocations = new Map<string, number>();
+  contact?: ContactRecord;
+  private readonly waiting = new Map<string, SaleRecord>();
 
   constructor(
     private readonly ports: Pick<Ports, 'journal' | 'mirror'>,
     private readonly changed: () => void,
   ) {}
 
+  /** The sale that was sent online and has had no answer. */
+  get unconfirmed(): SaleRecord | undefined {
+    return this.waiting.values().next().value;
+  }
+
   async load(): Promise<void> {
-    const { journal, mirror } = this.ports;
+    const { journal } = this.ports;
     const open = this.read(await journal.open());
-    for (const record of open) if (record.kind !== 'sale') this.apply(record);
+    for (const record of open) if (!isSyncItem(record)) this.apply(record);
     const rows = this.shift ? await journal.ofShift(this.shift.id) : [];
     const settled = this.read(rows.filter((row) => !row.open));
-    for (const record of [...open, ...settled]) if (record.kind === 'sale') this.apply(record);
-
-    const copied = new Set(mirror.getAllKeys());
-    for (const record of this.sales.values())
-      if (!copied.has(record.id) && isUnsynced(record)) this.copy(record);
-    for (const id of copied) {
-      const known = this.sales.get(id) ?? (await this.findSale(id));
-      if (!known) await this.recover(id);
-      else if (!isUnsynced(known)) mirror.remove(id);
-    }
+    for (const record of [...settled, ...open]) if (isSyncItem(record)) this.apply(record);
+    await this.reconcileMirror();
   }
 
-  async findSale(id: string): Promise<SaleRecord | undefined> {
-    const record = readStored(tillRecord, (await this.ports.journal.get(id))?.body);
-    return record?.kind === 'sale' ? record : undefined;
-  }
-
-  allocationLeft(productId: string): number {
-    return this.allocations.get(productId) ?? 0;
+  async find(id: string): Promise<TillRecord | undefined> {
+    return this.items.get(id) ?? readRow(await this.ports.journal.get(id));
   }
 
   /** False, with nothing changed, when the device could not save. */
   async commit(records: TillRecord[]): Promise<boolean> {
-    try {
-      await this.ports.journal.commit(records.map(toRow));
-    } catch {
-      return false;
-    }
+    const now = this.clock?.highWater ?? 0;
+    if (!(await this.write(records.map((record) => toRow(record, now))))) return false;
     for (const record of records) {
       this.apply(record);
-      if (record.kind === 'sale') this.copy(record);
+      if (isSyncItem(record)) this.copy(record);
     }
     this.changed();
     return true;
   }
 
+  /** Stops offering a damaged row for upload. The row itself is kept for good. */
+  async markReported(row: JournalRow): Promise<void> {
+    const reported: JournalRow = { ...row, open: 0, settledAt: 0 };
+    if (await this.write([reported])) this.damaged.set(row.id, reported);
+    this.changed();
+  }
+
+  /** A store may report an error for a commit that it made, so the rows are read back. */
+  private async write(rows: JournalRow[]): Promise<boolean> {
+    const { journal } = this.ports;
+    try {
+      await journal.commit(rows);
+      return true;
+    } catch {
+      return Promise.all(rows.map(({ id }) => journal.get(id))).then(
+        (found) => rows.every(({ body }, index) => body === found[index]?.body),
+        () => false,
+      );
+    }
+  }
+
   private read(rows: JournalRow[]): TillRecord[] {
     return rows.flatMap((row) => {
-      const record = readStored(tillRecord, row.body);
-      if (!record && row.id !== 'clock') this.damaged.set(row.id, row);
+      const record = readRow(row);
+      if (!record && !REPLACEABLE.includes(row.id)) this.damaged.set(row.id, row);
       return record ?? [];
     });
   }
 
-  private async recover(id: string): Promise<void> {
-    const record = readStored(tillRecord, this.ports.mirror.getString(id));
-    if (!record) return;
-    const damaged = this.damaged.get(id);
-    const aside: JournalRow[] = damaged
-      ? [{ ...damaged, id: `damaged:${id}`, shiftId: '', open: 0 }]
-      : [];
-    await this.ports.journal.commit([...aside, toRow(record)]);
+  /** Where both stores can be read the journal wins. What only the mirror has is put back. */
+  private async reconcileMirror(): Promise<void> {
+    const { mirror, journal } = this.ports;
+    for (const id of mirror.getAllKeys()) {
+      if (this.unsynced.has(id)) continue;
+      const row = await journal.get(id);
+      if (readRow(row)) mirror.remove(id);
+      else await this.recover(id, row);
+    }
+    for (const item of this.unsynced.values())
+      if (mirror.getString(item.id) !== JSON.stringify(item)) this.copy(item);
+  }
+
+  private async recover(id: string, damaged?: JournalRow): Promise<void> {
+    const body = this.ports.mirror.getString(id) ?? '';
+    const record = readRow({ id, body });
+    if (!record) {
+      const row = damaged ?? bareRow(id, body, 1);
+      if (await this.write([row])) this.ports.mirror.remove(id);
+      this.damaged.set(id, row);
+      return;
+    }
+    // If this fails the mirror still holds the record, and it uploads from memory.
+    const aside = damaged ? [bareRow(`damaged:${id}`, damaged.body, 0)] : [];
+    await this.write([...aside, toRow(record, 0)]);
     this.damaged.delete(id);
     this.apply(record);
   }
 
-  private copy(record: SaleRecord): void {
+  private copy(item: SyncItem): void {
+    const { mirror } = this.ports;
     try {
-      if (isUnsynced(record)) this.ports.mirror.set(record.id, JSON.stringify(record));
-      else this.ports.mirror.remove(record.id);
+      if (isUnsynced(item)) mirror.set(item.id, JSON.stringify(item));
+      else mirror.remove(item.id);
     } catch {
-      // The journal already holds the sale, and the next launch copies it again.
+      // The journal already holds the record, and the next launch copies it again.
     }
   }
 
   private apply(record: TillRecord): void {
-    if (record.kind === 'clock') this.clock = record;
-    else if (record.kind === 'sale') this.applySale(record);
-    else {
-      this.shift = record.ended ? undefined : record;
-      this.allocations = new Map(
-        record.terms?.allocations.map(({ productId, qty }) => [productId, toMilli(qty)]),
-      );
-      this.offlineTotal = this.lastSequence = 0;
-    }
+    if (isSyncItem(record)) this.applyItem(record);
+    else if (record.kind === 'clock') this.clock = record;
+    else if (record.kind === 'contact') this.contact = record;
+    else if (record.kind === 'shift') this.applyShift(record);
   }
 
-  /** Limits are derived from the shift's records: each sale spends once, when it gains its receipt. */
-  private applySale(record: SaleRecord): void {
-    const { id, sale } = record;
-    const before = this.sales.get(id);
-    this.sales.set(id, record);
-    if (isQueued(record)) this.queued.add(id);
-    else this.queued.delete(id);
-    if (record.state === 'unconfirmed') this.unconfirmed = record;
-    else if (this.unconfirmed?.id === id) this.unconfirmed = undefined;
+  private applyShift(record: ShiftRecord): void {
+    if (record.ended && record.id !== this.shift?.id) return;
+    this.shift = record.ended ? undefined : record;
+    if (this.shift?.terms?.id !== this.usage.terms?.id)
+      this.usage = new ShiftUsage(this.shift?.terms);
+  }
 
-    if (sale.shiftId !== this.shift?.id) return;
-    this.lastSequence = Math.max(this.lastSequence, sale.sequence);
-    if (!hasReceipt(record) || (before && hasReceipt(before))) return;
-    if (sale.createdOffline) this.offlineTotal += sale.total;
-    for (const [productId, milli] of stockUnits(sale.lines))
-      addTo(this.allocations, productId, -milli);
+  private applyItem(item: SyncItem): void {
+    this.version++;
+    this.items.set(item.id, item);
+    if (isUnsynced(item)) this.unsynced.set(item.id, item);
+    else this.unsynced.delete(item.id);
+    if (item.kind !== 'sale') return;
+    if (item.state === 'unconfirmed') this.waiting.set(item.id, item);
+    else this.waiting.delete(item.id);
+    this.usage.note(item);
   }
 }

@@ -5,6 +5,12 @@ export interface JournalRow {
   shiftId: string;
   /** 1 while the till must load the record at launch. */
   open: 0 | 1;
+  /** Sorts the shifts' entries newest first. Empty for other rows. */
+  place: string;
+  /** Folded text to find a sale by. */
+  search: string;
+  /** When the server acknowledged the record. A row with 0 is never pruned. */
+  settledAt: number;
   body: string;
 }
 
@@ -14,12 +20,17 @@ export interface Journal {
   get(id: string): Promise<JournalRow | undefined>;
   open(): Promise<JournalRow[]>;
   ofShift(shiftId: string): Promise<JournalRow[]>;
+  /** Rows whose `place` is above the one given, in that order. */
+  after(place: string, limit: number): Promise<JournalRow[]>;
+  /** Removes rows whose `settledAt` is above 0 and below the time given. */
+  prune(before: number): Promise<void>;
 }
 
-/** Holds the catalogue's pages. A save is atomic, and a null removes its key. */
-export interface PageStore {
-  load(): Promise<[key: string, text: string][]>;
-  save(changes: [key: string, text: string | null][]): Promise<void>;
+/** Keyed values. A save is atomic, and a null removes its key. */
+export interface Shelf<Value> {
+  get(key: string): Promise<Value | undefined>;
+  keys(): Promise<string[]>;
+  save(changes: [key: string, value: Value | null][]): Promise<void>;
 }
 
 /** Quick storage that does not sync to disk. */
@@ -39,12 +50,16 @@ export interface Time {
 
 export interface Ports {
   journal: Journal;
-  pages: PageStore;
-  /** A one-way copy of unsynced sales, from which a lost journal is recovered. */
+  pages: Shelf<string>;
+  /** Files that wait to be uploaded. */
+  attachments: Shelf<Uint8Array>;
+  /** A one-way copy of unsynced records, from which a lost journal is recovered. */
   mirror: KeyValues;
   carts: KeyValues;
   api: Client;
   time: Time;
+  /** True for a member who needs the catalogue on the device even without a shift. */
+  keepsCatalogue(): boolean;
   newId(): string;
   random(): number;
 }

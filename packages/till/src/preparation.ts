@@ -5,7 +5,7 @@ import type { ShiftRecord } from './records';
 
 /** The shift's id is saved before it is asked for, so an interrupted preparation resumes. */
 export async function prepare(
-  { ports, ledger, clock, catalogue }: Parts,
+  { ports, ledger, clock, catalogue, cart }: Parts,
   request: ShiftRecord['request'],
   progress?: (share: number) => void,
 ): Promise<Refusal | undefined> {
@@ -33,5 +33,7 @@ export async function prepare(
   const ended = terms.status === 'closed';
   if (!(await ledger.commit([{ ...record, terms, ended }, clock.read()])))
     return { code: 'storage' };
+  // Had the journal been lost, the cart could still carry the id of a sale that was made.
+  if (!ledger.unconfirmed) cart.renew(cart);
   return ended ? { code: 'shift_closed' } : undefined;
 }

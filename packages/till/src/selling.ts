@@ -1,29 +1,27 @@
 import {
   changeFor,
-  checkOfflineSale,
-  refusalFor,
   fail,
-  fromMilli,
   isDefinite,
   isUnreachable,
-  LIMITS,
-  lineTotal,
   ok,
   receiptNumber,
+  referenceKey,
+  referenceKeys,
+  refusalFor,
   salesApi,
   saleTotal,
-  snapshotOf,
-  toIso,
-  toMilli,
-  type Product,
+  type Customer,
   type Refusal,
   type Result,
-  type SaleLine,
+  type RungSale,
   type Tender,
 } from '@companion/core';
 
-import type { Parts } from './parts';
-import type { SaleRecord } from './records';
+import { offlineRefusal } from './offline';
+import { stamp, type Parts } from './parts';
+import { reprice } from './pricing';
+
+import type { SaleRecord, TillRecord } from './records';
 import type { Sync } from './sync';
 
 const FALLBACK_MS = 2000;
@@ -31,87 +29,47 @@ const FALLBACK_MS = 2000;
 /** A receipt may be shown only for the record in a successful result. */
 export type Checkout = Result<SaleRecord, Refusal>;
 
+const referenceId = (key: string): string => `reference:${key}`;
+
+/** Takes the cart through payment to a receipt, committing each step before the next. */
 export class Selling {
-  busy = false;
+  /** The sale just made, until the cashier moves on. */
+  receipt?: SaleRecord;
 
   constructor(
     private readonly parts: Parts,
     private readonly sync: Sync,
   ) {}
 
-  /** Adds a quantity of a product to the cart. A line's `extra` holds its discount. */
-  add(
-    item: Product,
-    qty = '1',
-    extra: Pick<SaleLine, 'discount' | 'discountReason'> = {},
-  ): Refusal | undefined {
-    const { lines } = this.parts.cart;
-    const index = extra.discount
-      ? -1
-      : lines.findIndex((line) => line.productId === item.id && !line.discount);
-    if (index >= 0) return this.adjust(index, qty);
-    return this.edit([...lines, { ...this.priced(item), qty, ...extra }], true);
+  dismissReceipt(): void {
+    this.receipt = undefined;
+    this.parts.changed();
   }
 
-  /** Changes a line by a signed quantity. At zero it leaves the cart. */
-  adjust(index: number, by: string): Refusal | undefined {
-    const lines = this.parts.cart.lines.flatMap((line, place) => {
-      if (place !== index) return line;
-      const milli = toMilli(line.qty) + toMilli(by);
-      return milli > 0 ? { ...line, qty: fromMilli(milli) } : [];
-    });
-    return this.edit(lines, toMilli(by) > 0);
+  /** The receipt on which this device has already recorded a mobile-money reference. */
+  async earlierUseOf(reference: string): Promise<string | undefined> {
+    const record = await this.parts.ledger.find(referenceId(referenceKey(reference)));
+    return record?.kind === 'reference' ? record.receiptNumber : undefined;
   }
 
-  pay(payments: Tender[]): Promise<Checkout> {
-    return this.alone(async () => {
-      const { ledger, cart, clock } = this.parts;
-      const terms = ledger.shift?.terms;
-      if (!terms) return fail({ code: 'no_shift' });
-      if (ledger.unconfirmed) return fail({ code: 'sale_waiting' });
-      if ([...ledger.damaged.values()].some((row) => row.shiftId === terms.id))
-        return fail({ code: 'shift_incomplete' });
-      const { id, lines } = cart;
-      if (lines.length === 0) return fail({ code: 'empty_cart' });
-      if (lines.some((line) => lineTotal(line) < 0)) return fail({ code: 'discount_too_large' });
-      const total = saleTotal(lines);
-      const change = changeFor(total, payments);
-      if (!change.ok) return change;
-
-      const sequence = ledger.lastSequence + 1;
-      const createdAt = toIso(clock.read().highWater);
-      const record: SaleRecord = {
-        v: 1,
-        kind: 'sale',
-        id,
-        sale: {
-          id,
-          shiftId: terms.id,
-          sequence,
-          lines,
-          total,
-          payments,
-          change: change.value,
-          createdOffline: false,
-          createdAt,
-        },
-        receiptNumber: receiptNumber(terms.code, sequence),
-        registerName: terms.registerName,
-        cashierName: terms.cashierName,
-        state: 'unconfirmed',
-        upload: 'none',
-        attempts: 0,
-      };
-      if (this.sync.online)
-        return (await ledger.commit([record])) ? this.confirm(record) : fail({ code: 'storage' });
-      const refusal = this.offlineRefusal(lines);
-      return refusal ? fail(refusal) : this.completeLocally(record);
+  /** `last` joins the tenders that the cart already holds. A credit sale names its customer. */
+  pay(last: Tender, customer?: Pick<Customer, 'id' | 'name'>): Promise<Checkout> {
+    return this.parts.turn.take(async () => {
+      const rung = this.ring([...this.parts.cart.tenders, last], customer);
+      if (!rung.ok) return rung;
+      const record = rung.value;
+      if (!this.sync.online) {
+        const refusal = this.whyNotOffline(record.sale);
+        return refusal ? fail(refusal) : this.completeLocally(record);
+      }
+      const saved = await this.parts.ledger.commit([record]);
+      return saved ? this.confirm(record) : fail({ code: 'storage' });
     });
   }
 
   /** Asks the server again about the sale that it never confirmed, or withdraws it. */
   settleUnconfirmed(choice: 'finish' | 'cancel'): Promise<Checkout> {
-    return this.alone(async () => {
+    return this.parts.turn.take(async () => {
       const record = this.parts.ledger.unconfirmed;
       if (!record) return fail({ code: 'empty_cart' });
       return choice === 'finish'
@@ -120,62 +78,71 @@ export class Selling {
     });
   }
 
-  private priced(item: Product): Omit<SaleLine, 'qty'> {
-    return {
-      productId: item.id,
-      unitPrice: item.price,
-      ...snapshotOf(item, (id) => this.parts.catalogue.byCode(id)[0]),
+  private ring(payments: Tender[], customer?: Pick<Customer, 'id' | 'name'>): Checkout {
+    const { ledger, cart } = this.parts;
+    const { terms, lastSequence } = ledger.usage;
+    if (!terms) return fail({ code: 'no_shift' });
+    if (ledger.unconfirmed) return fail({ code: 'sale_waiting' });
+    if ([...ledger.damaged.values()].some((row) => row.shiftId === terms.id))
+      return fail({ code: 'shift_incomplete' });
+    const { id, lines } = cart;
+    if (lines.length === 0) return fail({ code: 'empty_cart' });
+    const total = saleTotal(lines);
+    const change = changeFor(total, payments);
+    if (!change.ok) return change;
+
+    const sequence = lastSequence + 1;
+    const sale: RungSale = {
+      id,
+      shiftId: terms.id,
+      sequence,
+      lines,
+      total,
+      payments,
+      change: change.value,
+      createdOffline: false,
+      createdAt: stamp(this.parts),
+      ...(customer && { customerId: customer.id }),
     };
+    return ok({
+      v: 1,
+      kind: 'sale',
+      id,
+      sale,
+      receiptNumber: receiptNumber(terms.code, sequence),
+      registerName: terms.registerName,
+      cashierName: terms.cashierName,
+      customerName: customer?.name,
+      state: 'unconfirmed',
+      upload: 'none',
+      attempts: 0,
+    });
   }
 
-  private edit(lines: SaleLine[], grows: boolean): Refusal | undefined {
-    if (this.busy || this.parts.ledger.unconfirmed) return { code: 'sale_waiting' };
-    if (lines.length > LIMITS.lines) return { code: 'too_many_lines' };
-    const refusal = grows && !this.sync.online ? this.offlineRefusal(lines) : undefined;
-    if (!refusal) this.parts.cart.set(lines);
-    return refusal;
-  }
-
-  private offlineRefusal(lines: SaleLine[]): Refusal | undefined {
-    const { ledger, clock } = this.parts;
-    if (!ledger.shift?.terms) return { code: 'no_shift' };
-    const { setBack, highWater } = clock.read();
-    return setBack
-      ? { code: 'clock_set_back' }
-      : checkOfflineSale(ledger.shift.terms, ledger, lines, highWater);
-  }
-
-  /** Runs one piece of work at a time, with the cart locked. */
-  async alone<Value>(work: () => Promise<Result<Value, Refusal>>): Promise<Result<Value, Refusal>> {
-    if (this.busy) return fail({ code: 'sale_waiting' });
-    this.busy = true;
-    this.parts.changed();
-    try {
-      return await work();
-    } finally {
-      this.busy = false;
-      this.parts.changed();
-    }
+  private whyNotOffline({ shiftId, payments, lines }: RungSale): Refusal | undefined {
+    if (shiftId !== this.parts.ledger.shift?.id) return { code: 'shift_closed' };
+    if (payments.some(({ method }) => method === 'credit')) return { code: 'credit_offline' };
+    return offlineRefusal(this.parts, lines);
   }
 
   private async confirm(record: SaleRecord): Promise<Checkout> {
-    const { ports, ledger } = this.parts;
-    const request = ports.api.attempt(salesApi.sync, { body: record.sale });
+    const { api, time } = this.parts.ports;
+    const request = api.attempt(salesApi.sync, { body: record.sale });
     const early = await new Promise<Awaited<typeof request> | undefined>((resolve) => {
-      const cancel = ports.time.after(FALLBACK_MS, () => resolve(undefined));
+      const cancel = time.after(FALLBACK_MS, () => resolve(undefined));
       void request.then(resolve).finally(cancel);
     });
-    const mayFallBack = (): boolean =>
-      record.sale.shiftId === ledger.shift?.id && !this.offlineRefusal(record.sale.lines);
-    if (!early && mayFallBack()) return this.completeLocally(record);
+    if (!early && !this.whyNotOffline(record.sale)) return this.completeLocally(record);
 
     const reply = early ?? (await request);
     if (reply.ok && reply.value.id === record.id)
       return this.issue({ ...record, state: 'synced', upload: 'done' });
     if (!reply.ok && isDefinite(reply.problem))
       return this.withdraw(record, 'refused', refusalFor(reply.problem));
-    if (!reply.ok && isUnreachable(reply.problem)) this.sync.setOnline(false);
-    return mayFallBack() ? this.completeLocally(record) : fail({ code: 'sale_waiting' });
+    if (!reply.ok && isUnreachable(reply.problem)) this.sync.lostContact();
+    return this.whyNotOffline(record.sale)
+      ? fail({ code: 'sale_waiting' })
+      : this.completeLocally(record);
   }
 
   private completeLocally(record: SaleRecord): Promise<Checkout> {
@@ -189,7 +156,15 @@ export class Selling {
 
   private async issue(record: SaleRecord): Promise<Checkout> {
     const { ledger, clock, cart } = this.parts;
-    if (!(await ledger.commit([record, clock.read()]))) return fail({ code: 'storage' });
+    const references = referenceKeys(record.sale.payments).map((key): TillRecord => ({
+      v: 1,
+      kind: 'reference',
+      id: referenceId(key),
+      receiptNumber: record.receiptNumber,
+    }));
+    if (!(await ledger.commit([record, ...references, clock.read()])))
+      return fail({ code: 'storage' });
+    this.receipt = record;
     cart.renew();
     if (record.upload === 'pending' && this.sync.online) void this.sync.run(false);
     return ok(record);
@@ -204,13 +179,11 @@ export class Selling {
     const { ledger, cart, catalogue } = this.parts;
     if (!(await ledger.commit([{ ...record, state, upload: 'pending' }])))
       return fail({ code: 'storage' });
-    if (state === 'refused') await catalogue.refresh();
-    cart.renew(
-      record.sale.lines.map((line) => {
-        const [today] = catalogue.byCode(line.productId);
-        return today ? { ...line, ...this.priced(today) } : line;
-      }),
-    );
+    const { lines, payments } = record.sale;
+    // Mobile money has been received whatever became of the sale, so its evidence stays.
+    cart.renew({ lines, tenders: payments.filter(({ method }) => method === 'mobile_money') });
+    if (state === 'refused' && !(await catalogue.refresh()))
+      cart.set({ lines: reprice(catalogue, lines).lines });
     void this.sync.run(false);
     return fail(why);
   }

@@ -1,27 +1,52 @@
-import { isUnreachable, shiftsApi, type Failure } from '@companion/core';
+import { isUnreachable, type Client, type Failure } from '@companion/core';
 
-import { drain } from './outbox';
+import { checkIn } from './check-in';
+import { drain, stopsUploads } from './outbox';
 
 import type { Parts } from './parts';
 
 const CHECK_IN_MS = 30_000;
+const LONGEST_WAIT_MS = 60_000;
 
 /** Keeps the till in touch with the server: one round at a time, backing off from 1 s to 60 s. */
 export class Sync {
   /** True once our API has answered, and until it fails to. */
   online = false;
-  private round: Promise<void> = Promise.resolve();
+  /** Tells the server that the shift's last uploads are on their way. */
+  closing = false;
+  /** Set while uploads drain. */
+  progress?: { done: number; total: number };
+  /** Why the last round stopped short. */
+  failure?: Failure;
+  private last: Promise<unknown> = Promise.resolve();
+  private next?: { failedToo: boolean; finished: Promise<void> };
   private misses = 0;
   private cancelTimer?: () => void;
-  private stopped = false;
+  private paused = false;
 
   constructor(private readonly parts: Parts) {}
 
-  /** With `failedToo`, as on launch, reconnection and Retry all, failed items are tried again. */
+  /**
+   * With `failedToo`, as on launch, reconnection and Retry all, failed items are tried again.
+   * Calls that arrive during a round share the next one.
+   */
   run(failedToo = true): Promise<void> {
-    const next = (): Promise<void> | void => (this.stopped ? undefined : this.once(failedToo));
-    this.round = this.round.then(next, next);
-    return this.round;
+    this.paused = false;
+    this.next ??= {
+      failedToo,
+      finished: this.inTurn(async () => {
+        const all = !!this.next?.failedToo;
+        this.next = undefined;
+        if (!this.paused) await this.round(all);
+      }),
+    };
+    this.next.failedToo ||= failedToo;
+    return this.next.finished;
+  }
+
+  /** Uploads this till's queue under a manager's membership, for a cashier who cannot. */
+  uploadAs(api: Client): Promise<Failure | undefined> {
+    return this.inTurn(() => this.drain(api, true, true));
   }
 
   setOnline(online: boolean): void {
@@ -29,44 +54,79 @@ export class Sync {
     this.parts.changed();
   }
 
-  stop(): void {
-    this.stopped = true;
-    this.cancelTimer?.();
+  /** For a request outside a round that got no answer. */
+  lostContact(): void {
+    this.setOnline(false);
+    if (!this.paused) this.schedule(1000);
   }
 
-  private async once(failedToo: boolean): Promise<void> {
+  /** Until the next `run`. */
+  pause(): void {
+    this.paused = true;
+    this.cancelTimer?.();
+    this.setOnline(false);
+  }
+
+  private inTurn<Value>(work: () => Promise<Value>): Promise<Value> {
+    const result = this.last.then(work, work);
+    this.last = result;
+    return result;
+  }
+
+  private schedule(ms: number): void {
+    this.cancelTimer?.();
+    this.cancelTimer = this.parts.ports.time.after(ms, () => void this.run(false));
+  }
+
+  private async drain(api: Client, failedToo: boolean, entriesOnly = false) {
+    const report = (progress?: Sync['progress']): void => {
+      this.progress = progress;
+      this.parts.changed();
+    };
+    try {
+      return await drain(this.parts, {
+        api,
+        failedToo,
+        entriesOnly,
+        progress: (done, total) => report({ done, total }),
+      });
+    } finally {
+      report(undefined);
+    }
+  }
+
+  private async round(failedToo: boolean): Promise<void> {
     const { ports, ledger, clock } = this.parts;
     const wasOnline = this.online;
-    let failure = await this.checkIn();
-    // Having been out of reach is a reconnection, which tries failed items again too.
-    failure = (await drain(ports.api, ledger, failedToo || (!wasOnline && !failure))) ?? failure;
-    this.setOnline(!failure || !isUnreachable(failure));
-    await ledger.commit([clock.read()]);
-
-    const pending = [...ledger.queued].some((id) => ledger.sales.get(id)?.upload === 'pending');
-    this.misses = failure || pending ? this.misses + 1 : 0;
-    const backOff = Math.min(60_000, 1000 * 2 ** (this.misses - 1) * (1 + ports.random()));
-    const wait =
-      failure?.kind === 'rate_limited' ? failure.waitMs : this.misses ? backOff : CHECK_IN_MS;
-    this.cancelTimer?.();
-    if (!this.stopped) this.cancelTimer = ports.time.after(wait, () => void this.run(false));
+    let failure: Failure | undefined = { kind: 'server' };
+    try {
+      failure = await checkIn(this.parts, {
+        closing: this.closing,
+        answered: () => this.setOnline(true),
+      });
+      if (failure && isUnreachable(failure)) this.setOnline(false);
+      // Having been out of reach is a reconnection, which tries failed items again too.
+      if (!failure || !stopsUploads(failure))
+        failure = (await this.drain(ports.api, failedToo || (!wasOnline && !failure))) ?? failure;
+      // The clock is saved even when nothing answers, so that it cannot be set back unseen.
+      const now = clock.read();
+      const synced = !failure && ledger.contact && { ...ledger.contact, syncedAt: now.highWater };
+      await ledger.commit(synced ? [now, synced] : [now]);
+    } finally {
+      this.finish(failure);
+    }
   }
 
-  private async checkIn(): Promise<Failure | undefined> {
-    const { ports, ledger, clock, catalogue, changed } = this.parts;
-    const live = ledger.shift?.terms ? ledger.shift : undefined;
-    const reply = await ports.api.attempt(shiftsApi.checkIn, {
-      body: { shiftId: live?.id, unsyncedCount: ledger.queued.size },
-    });
-    if (!reply.ok) return reply.problem;
-
-    const { serverTime, shift, catalogueRevision, epoch } = reply.value;
-    clock.contact(serverTime);
-    this.setOnline(true);
-    if (live && live === ledger.shift && (!shift || shift.status === 'closed'))
-      await ledger.commit([{ ...live, ended: true }]);
-    if (live && catalogueRevision !== null && !catalogue.isAt(catalogueRevision, epoch))
-      void catalogue.refresh().then(changed);
-    return undefined;
+  private finish(failure?: Failure): void {
+    const { ports, ledger } = this.parts;
+    this.failure = failure;
+    if (this.paused) return;
+    this.setOnline(!failure || !isUnreachable(failure));
+    const pending = [...ledger.unsynced.values()].some(({ upload }) => upload === 'pending');
+    this.misses = failure || pending ? this.misses + 1 : 0;
+    const backOff = Math.min(LONGEST_WAIT_MS, 1000 * 2 ** (this.misses - 1) * (1 + ports.random()));
+    this.schedule(
+      failure?.kind === 'rate_limited' ? failure.waitMs : this.misses ? backOff : CHECK_IN_MS,
+    );
   }
 }

@@ -1,48 +1,48 @@
 import { formatAmount } from '@companion/core';
-import { useState } from 'react';
+import { use } from 'react';
 
 import { useWorkspace } from '@/providers/workspace';
-import { useAmountsHidden } from '@/stores/session';
 
 import { Row } from './layout/Card';
+import { MaskContext } from './screen-context';
 import { Text, type Props } from './Text';
+
+export const MASK = '••••';
 
 /** Writes amounts into messages and labels, honouring Hide amounts. */
 export function useMoney(): (minor: number) => string {
   const { tenant } = useWorkspace().membership;
-  const hidden = useAmountsHidden();
-  return (minor) => (hidden ? '••••' : formatAmount(minor, tenant));
+  const { masked } = use(MaskContext);
+  return (minor) => (masked ? MASK : formatAmount(minor, tenant));
 }
 
-export function Amount({ value, ...text }: Props & { value: number }) {
-  const { tenant } = useWorkspace().membership;
-  const [revealed, setRevealed] = useState(false);
-  const masked = useAmountsHidden() && !revealed;
+/** Every amount on screen. Under Hide amounts, a tap on one reveals the screen. */
+export function Amount({ value, style, ...text }: Props & { value: number }) {
+  const { masked, reveal } = use(MaskContext);
   return (
     <Text
       size="strong"
-      style={{ fontVariant: ['tabular-nums'], flexShrink: 0 }}
-      onPress={masked ? () => setRevealed(true) : undefined}
+      style={[{ fontVariant: ['tabular-nums'], flexShrink: 0, maxWidth: '100%' }, style]}
+      onPress={masked ? reveal : undefined}
       {...text}
     >
-      {masked ? '••••' : formatAmount(value, tenant)}
+      {useMoney()(value)}
     </Text>
   );
 }
 
-export function AmountLine({
-  label,
-  value,
-  size = 'small',
-}: {
+interface LineProps extends Pick<Props, 'size' | 'colour'> {
   label: string;
   value: number;
-  size?: Props['size'];
-}) {
+}
+
+export function AmountLine({ label, value, size = 'small', colour }: LineProps) {
   return (
-    <Row>
-      <Text size={size}>{label}</Text>
-      <Amount size={size} value={value} />
+    <Row style={{ alignItems: 'baseline' }}>
+      <Text size={size} colour={size === 'small' ? 'secondary' : 'text'}>
+        {label}
+      </Text>
+      <Amount size={size} colour={colour} value={value} />
     </Row>
   );
 }

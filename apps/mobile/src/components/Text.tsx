@@ -13,3 +13,6 @@ export function Text({ size = 'body', colour = 'text', style, ...rest }: Props) 
     <NativeText style={[TYPE[size], { color: colours[colour], flexShrink: 1 }, style]} {...rest} />
   );
 }
+
+/** Small, quiet text: a date, a hint or a note. */
+export const Hint = (props: Props) => <Text size="small" colour="quiet" {...props} />;

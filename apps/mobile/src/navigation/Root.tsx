@@ -1,46 +1,84 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { Button } from '@/components/Button';
 import { Empty } from '@/components/feedback/Empty';
-import { stayInTouch } from '@/providers/connection';
-import { useSession } from '@/stores/session';
-import { useColours } from '@/theme';
+import { Page } from '@/components/layout/Page';
+import { KeyboardProvider } from '@/components/layout/Scroller';
+import { leave } from '@/providers/api';
+import { useDeviceLock } from '@/providers/lock';
+import { useUpkeep } from '@/providers/upkeep';
+import { usePreferences } from '@/stores/preferences';
+import { useSignedIn } from '@/stores/session';
+import { ModeContext, useColours } from '@/theme';
 
-// Whether the API answers is found by asking it, not from the browser's own idea of being online.
-const queries = new QueryClient({
-  defaultOptions: { queries: { retry: false, networkMode: 'always', gcTime: 0 } },
-});
-
-export function Root() {
-  const signedIn = useSession(({ token, account }) => !!token && !!account);
-  const colours = useColours();
-  useEffect(() => (signedIn ? stayInTouch() : undefined), [signedIn]);
+function Frame({ children }: PropsWithChildren) {
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const mode = usePreferences(({ theme }) => (theme === 'system' ? system : theme));
   return (
-    <QueryClientProvider client={queries}>
-      <StatusBar style="auto" />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colours.page } }}
-      >
-        <Stack.Protected guard={signedIn}>
-          <Stack.Screen name="(protected)/(tabs)" />
-          <Stack.Screen name="(protected)/workspaces" />
-        </Stack.Protected>
-        <Stack.Protected guard={!signedIn}>
-          <Stack.Screen name="(public)/sign-in" />
-        </Stack.Protected>
-      </Stack>
-    </QueryClientProvider>
+    <ModeContext value={mode}>
+      <StatusBar style={mode === 'dark' ? 'light' : 'dark'} />
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <KeyboardProvider>{children}</KeyboardProvider>
+      </GestureHandlerRootView>
+    </ModeContext>
   );
 }
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+function Locked({ unlock }: { unlock: () => Promise<void> }) {
+  const ask = useEffectEvent(unlock);
+  useEffect(() => void ask(), []);
   return (
-    <Empty
-      icon="alert-circle-outline"
-      message="Something went wrong. Saved sales are safe."
-      retry={retry}
-    />
+    <Page alone>
+      <Empty
+        icon="lock-closed-outline"
+        message="Business Companion is locked."
+        action={{ label: 'Unlock', onPress: unlock }}
+      />
+      <Button look="plain" label="Sign out" onPress={leave} />
+    </Page>
   );
 }
+
+function Routes() {
+  const signedIn = useSignedIn();
+  const { locked, unlock } = useDeviceLock();
+  const { page } = useColours();
+  useUpkeep();
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, animation: 'none', contentStyle: { backgroundColor: page } }}
+      // The screens are unmounted, not covered: an open modal would show above a cover.
+      screenLayout={({ children }) => (locked ? <Locked unlock={unlock} /> : children)}
+    >
+      <Stack.Protected guard={signedIn}>
+        <Stack.Screen name="(protected)/(tabs)" />
+        <Stack.Screen name="(protected)/workspaces" />
+      </Stack.Protected>
+      <Stack.Protected guard={!signedIn}>
+        <Stack.Screen name="(public)/sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export const Root = () => (
+  <Frame>
+    <Routes />
+  </Frame>
+);
+
+export const ErrorBoundary = ({ retry }: ErrorBoundaryProps) => (
+  <Frame>
+    <Page alone>
+      <Empty
+        icon="alert-circle-outline"
+        message="Something went wrong. Saved sales are safe."
+        action={{ label: 'Try again', onPress: retry }}
+      />
+    </Page>
+  </Frame>
+);

@@ -1,80 +1,65 @@
-import { can } from '@companion/core';
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { useQuery } from '@tanstack/react-query';
-import { Redirect } from 'expo-router';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Redirect, router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { ActivityIndicator } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect } from 'react';
 
-import { Empty } from '@/components/feedback/Empty';
-import { tillOf } from '@/providers/connection';
-import { useChosenMembership, WorkspaceContext } from '@/providers/workspace';
+import { Button } from '@/components/Button';
+import { Waiting } from '@/components/feedback/Loaded';
+import { Toasts } from '@/components/feedback/Toasts';
+import { Page } from '@/components/layout/Page';
+import { belongingsOf } from '@/providers/belongings';
+import { keepViewsFresh } from '@/providers/upkeep';
+import { useTillOf, WorkspaceContext } from '@/providers/workspace';
+import { useChosenMembership, useSession } from '@/stores/session';
 import { useColours, useSizeClass } from '@/theme';
 
-import { Header } from './Header';
+import { Screen } from './Screen';
+import { TabBar } from './TabBar';
 
-import type { IconName } from '@/components/Button';
+import type { Membership } from '@companion/core';
 
-const icon = (name: IconName, active: IconName) =>
-  function TabIcon({ focused }: { focused: boolean }) {
-    const colours = useColours();
+function OpenWorkspace({ membership }: { membership: Membership }) {
+  const server = useSession((session) => session.server);
+  const belongings = belongingsOf({ server, membership });
+  const { till, problem, retry } = useTillOf({ server, membership });
+  const { page } = useColours();
+  const side = useSizeClass() === 'wide';
+  useEffect(() => till && keepViewsFresh(belongings.queries, till), [belongings, till]);
+
+  if (!till) {
     return (
-      <Ionicons
-        name={focused ? active : name}
-        size={24}
-        color={focused ? colours.action : colours.quiet}
-      />
+      <Page alone>
+        <Waiting read={{ problem, refresh: async () => retry() }} />
+        {problem && (
+          <Button look="plain" label="Workspaces" onPress={() => router.replace('/workspaces')} />
+        )}
+      </Page>
     );
-  };
-const [PosIcon, MoreIcon] = [icon('cart-outline', 'cart'), icon('menu-outline', 'menu')];
-
-export function WorkspaceTabs() {
-  const membership = useChosenMembership();
-  const colours = useColours();
-  const sidebar = useSizeClass() === 'wide';
-  const { bottom } = useSafeAreaInsets();
-  const {
-    data: till,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: [membership?.id, 'till'],
-    queryFn: () => (membership ? tillOf(membership) : null),
-    structuralSharing: false,
-  });
-  if (!membership) return <Redirect href="/workspaces" />;
-  if (error) return <Empty icon="alert-circle-outline" message={error.message} retry={refetch} />;
-  if (!till) return <ActivityIndicator aria-label="Opening the workspace" style={{ flex: 1 }} />;
-
+  }
   return (
-    <WorkspaceContext key={membership.id} value={{ membership, till }}>
-      <Tabs
-        screenOptions={{
-          header: () => <Header />,
-          sceneStyle: { backgroundColor: colours.page },
-          tabBarPosition: sidebar ? 'left' : 'bottom',
-          tabBarActiveTintColor: colours.action,
-          tabBarInactiveTintColor: colours.quiet,
-          tabBarActiveBackgroundColor: sidebar ? colours.actionFill : undefined,
-          tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
-          tabBarStyle: [
-            { backgroundColor: colours.card, borderColor: colours.border },
-            sidebar ? { minWidth: 160, width: 160 } : { height: 60 + bottom },
-          ],
-        }}
-      >
-        <Tabs.Protected guard={can(membership, 'pos.sell')}>
-          <Tabs.Screen
-            name="index"
-            options={{ title: 'POS', tabBarIcon: ({ focused }) => <PosIcon focused={focused} /> }}
-          />
-        </Tabs.Protected>
-        <Tabs.Screen
-          name="more"
-          options={{ title: 'More', tabBarIcon: ({ focused }) => <MoreIcon focused={focused} /> }}
+    <WorkspaceContext value={{ ...belongings, membership, till }}>
+      <QueryClientProvider client={belongings.queries}>
+        <Tabs
+          backBehavior="history"
+          tabBar={({ state }) => (
+            <TabBar current={state.routes[state.index]?.name ?? ''} side={side} />
+          )}
+          screenLayout={({ route, children }) => <Screen name={route.name}>{children}</Screen>}
+          screenOptions={{
+            headerShown: false,
+            sceneStyle: { backgroundColor: page },
+            tabBarPosition: side ? 'left' : 'bottom',
+          }}
         />
-        <Tabs.Screen name="sync" options={{ title: 'Sync centre', href: null }} />
-      </Tabs>
+        <Toasts />
+      </QueryClientProvider>
     </WorkspaceContext>
   );
+}
+
+/** Each membership gets a tree of its own, so nothing of the last workspace survives a switch. */
+export function WorkspaceTabs() {
+  const membership = useChosenMembership();
+  if (!membership) return <Redirect href="/workspaces" />;
+  return <OpenWorkspace key={membership.id} membership={membership} />;
 }

@@ -1,4 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
+import { modelName, osName } from 'expo-device';
+
+export const DEVICE_NAME = modelName ?? osName ?? 'Phone';
 
 export const DEFAULT_SERVER: string = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 

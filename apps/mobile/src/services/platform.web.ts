@@ -1,3 +1,7 @@
+import { osName } from 'expo-device';
+
+export const DEVICE_NAME = osName ? `Browser on ${osName}` : 'Browser';
+
 export const DEFAULT_SERVER: string = location.origin;
 
 // The worker keeps the app's files, so that the page reloads offline.
@@ -13,5 +17,6 @@ export function watchNetwork(_server: string, changed: (connected: boolean) => v
   const watching = new AbortController();
   for (const event of ['online', 'offline'])
     addEventListener(event, () => changed(navigator.onLine), watching);
+  if (!navigator.onLine) changed(false);
   return () => watching.abort();
 }

@@ -1,55 +1,84 @@
-import { account, type Account } from '@companion/core';
-import { readStored } from '@companion/till';
+import { account, membership, type Account, type Membership } from '@companion/core';
 import { z } from 'zod';
 import { create } from 'zustand';
 
 import { newId } from '@/services/ids';
 import { DEFAULT_SERVER } from '@/services/platform';
 import { readSecret, saveSecret } from '@/storage/secrets';
-import { openValues } from '@/storage/values';
 
-const saved = z.object({
-  v: z.literal(1),
-  deviceId: z.string(),
-  server: z.string(),
-  account: account.nullable(),
-  membershipId: z.string().nullable(),
-  /** By user id. */
-  hideAmounts: z.record(z.string(), z.boolean()),
-});
+import { savedStore } from './device';
 
-const values = openValues('device');
+const resident = z.object({ server: z.string(), displayName: z.string(), membership });
+/** A membership that has had stores on this device, whoever is signed in now. */
+export type Resident = z.infer<typeof resident>;
 
-export const useSession = create<z.infer<typeof saved> & { token: string }>(() => ({
-  ...(readStored(saved, values.getString('session')) ?? {
-    v: 1,
+export const useSession = savedStore(
+  'session',
+  z.object({
+    v: z.literal(1),
+    deviceId: z.string(),
+    server: z.string(),
+    account: account.nullable(),
+    membershipId: z.string().nullable(),
+    /** By scope. */
+    residents: z.record(z.string(), resident),
+    /** Why the user was sent to sign-in or to the picker. */
+    notice: z.string().optional(),
+  }),
+  () => ({
+    v: 1 as const,
     deviceId: newId(),
     server: DEFAULT_SERVER,
     account: null,
     membershipId: null,
-    hideAmounts: {},
+    residents: {},
   }),
-  token: readSecret('token'),
-}));
+);
 
-useSession.subscribe(({ token, ...rest }, before) => {
-  if (token !== before.token) saveSecret('token', token);
-  values.set('session', JSON.stringify(rest));
-});
+export const useToken = create<string>(() => readSecret('token'));
+useToken.subscribe((token) => saveSecret('token', token));
 
-export function signIn(server: string, { token, ...signedIn }: Account & { token: string }): void {
-  useSession.setState({ server, token, account: signedIn, membershipId: null });
+export function useSignedIn(): boolean {
+  const known = useSession((session) => !!session.account);
+  return !!useToken() && known;
 }
 
-/** Unsynced sales stay on the device, and upload when their user returns. */
-export const signOut = (): void =>
-  useSession.setState({ token: '', account: null, membershipId: null });
+/** Every store on the device is keyed by server, user and membership. */
+export const scopeOf = (server: string, { userId, id }: Membership): string =>
+  `${server.replace(/\W+/g, '-')}.${userId}.${id}`;
 
-export const useAmountsHidden = (): boolean =>
-  useSession(
-    ({ account: mine, hideAmounts }) =>
-      !!mine && (hideAmounts[mine.user.id] ?? mine.user.hideAmounts),
+export function setAccount(current: Account): void {
+  const { server, residents, membershipId, account: before } = useSession.getState();
+  if (JSON.stringify(current) === JSON.stringify(before)) return;
+  const { displayName } = current.user;
+  const own = current.memberships.map((one) => [
+    scopeOf(server, one),
+    { server, displayName, membership: one },
+  ]);
+  const lost = membershipId && !current.memberships.some(({ id }) => id === membershipId);
+  useSession.setState({
+    account: current,
+    residents: { ...residents, ...Object.fromEntries(own) },
+    ...(lost && { membershipId: null, notice: 'You no longer have access to that workspace.' }),
+  });
+}
+
+export function signIn(server: string, { token, ...signedIn }: Account & { token: string }): void {
+  useSession.setState({ server, account: null, membershipId: null, notice: undefined });
+  setAccount(signedIn);
+  useToken.setState(token, true);
+}
+
+/** Unsynced work stays on the device, and uploads when its user returns. */
+export function signOut(notice?: string): void {
+  useSession.setState({ account: null, membershipId: null, notice });
+  useToken.setState('', true);
+}
+
+export const chooseWorkspace = (membershipId: string): void =>
+  useSession.setState({ membershipId, notice: undefined });
+
+export const useChosenMembership = (): Membership | undefined =>
+  useSession((session) =>
+    session.account?.memberships.find(({ id }) => id === session.membershipId),
   );
-
-export const setAmountsHidden = (userId: string, hidden: boolean): void =>
-  useSession.setState(({ hideAmounts }) => ({ hideAmounts: { ...hideAmounts, [userId]: hidden } }));

@@ -1,13 +1,17 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 const LIGHT = {
   page: '#F4F6F8',
   sunken: '#E4E8ED',
   card: '#FFFFFF',
   border: '#C8D0D8',
-  fieldBorder: '#C8D0D8',
+  fieldBorder: '#8593A8',
+  scrim: '#070B1499',
   text: '#0C1220',
+  secondary: '#334463',
   quiet: '#4A5D7A',
+  accent: '#208AEF',
   action: '#1563C7',
   onAction: '#FFFFFF',
   actionFill: '#EBF5FE',
@@ -17,6 +21,7 @@ const LIGHT = {
   waitingFill: '#FFFBEB',
   bad: '#B91C1C',
   badFill: '#FEF2F2',
+  quietFill: '#E4E8ED',
 };
 export type Colours = typeof LIGHT;
 
@@ -26,8 +31,11 @@ const DARK: Colours = {
   card: '#121A2B',
   border: '#1A2438',
   fieldBorder: '#4A5D7A',
+  scrim: '#000000B3',
   text: '#F4F6F8',
+  secondary: '#C5CEDA',
   quiet: '#9AA8BB',
+  accent: '#4BA3F4',
   action: '#4BA3F4',
   onAction: '#070B14',
   actionFill: '#4BA3F424',
@@ -37,9 +45,10 @@ const DARK: Colours = {
   waitingFill: '#FBBF2424',
   bad: '#F87171',
   badFill: '#F8717124',
+  quietFill: '#9AA8BB24',
 };
 
-export type Tone = 'good' | 'waiting' | 'bad' | 'action';
+export type Tone = 'good' | 'waiting' | 'bad' | 'action' | 'quiet';
 
 export const TYPE = {
   figure: { fontSize: 28, fontWeight: '700' },
@@ -50,7 +59,11 @@ export const TYPE = {
   label: { fontSize: 12, fontWeight: '500' },
 } as const;
 
-export const useColours = (): Colours => (useColorScheme() === 'dark' ? DARK : LIGHT);
+export const RAISED = { boxShadow: '0 4px 12px #0C122029' };
+
+export const ModeContext = createContext<'light' | 'dark'>('light');
+
+export const useColours = (): Colours => (use(ModeContext) === 'dark' ? DARK : LIGHT);
 
 export function useSizeClass(): 'phone' | 'medium' | 'wide' {
   const { width } = useWindowDimensions();

@@ -108,9 +108,9 @@ export interface Client {
   call<E extends Endpoint>(route: E, input: InputOf<E>): Promise<AnswerOf<E>>;
 }
 
-export function createClient(wire: Wire, onFailure?: (failure: Failure) => void): Client {
+export function createClient(wire: Wire, heard?: (failure?: Failure) => void): Client {
   function failed(failure: Failure): Result<never, Failure> {
-    onFailure?.(failure);
+    heard?.(failure);
     return fail(failure);
   }
 
@@ -118,8 +118,9 @@ export function createClient(wire: Wire, onFailure?: (failure: Failure) => void)
     const reply = await wire(request);
     if (typeof reply === 'string') return failed({ kind: reply });
     if (reply.status >= 300) return failed(failureOf(reply));
-    const ours = typeof reply.body === 'object' && reply.body !== null;
-    return ours ? ok(reply.body) : failed({ kind: 'unreadable' });
+    if (typeof reply.body !== 'object' || !reply.body) return failed({ kind: 'unreadable' });
+    heard?.();
+    return ok(reply.body);
   }
 
   const attempt: Client['attempt'] = async (route, input) => {

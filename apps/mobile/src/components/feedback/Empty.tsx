@@ -1,27 +1,23 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 
-import { useColours } from '@/theme';
-
-import { Button, type IconName } from '../Button';
+import { Button, type ButtonProps } from '../Button';
+import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
-export function Empty({
-  icon,
-  message,
-  retry,
-}: {
+export interface EmptyProps {
   icon: IconName;
   message: string;
-  retry?: () => unknown;
-}) {
+  action?: Pick<ButtonProps, 'label' | 'onPress'> | false;
+}
+
+export function Empty({ icon, message, action }: EmptyProps) {
   return (
     <View style={{ alignItems: 'center', gap: 12, padding: 32 }}>
-      <Ionicons name={icon} size={40} color={useColours().quiet} />
+      <Icon name={icon} size={40} />
       <Text colour="quiet" style={{ textAlign: 'center' }}>
         {message}
       </Text>
-      {retry && <Button label="Try again" onPress={retry} />}
+      {action && <Button {...action} />}
     </View>
   );
 }

@@ -1,10 +1,12 @@
+import { sentenceCase } from '@companion/core';
 import { View } from 'react-native';
 
 import { useColours, type Tone } from '@/theme';
 
 import { Text } from '../Text';
 
-export function Notice({ tone = 'bad', children }: { tone?: Tone; children?: string }) {
+/** Draws nothing without a message. */
+export function Notice({ tone = 'bad', children }: { tone?: Tone; children?: string | false }) {
   const colours = useColours();
   if (!children) return null;
   return (
@@ -24,7 +26,18 @@ export function Notice({ tone = 'bad', children }: { tone?: Tone; children?: str
   );
 }
 
-export function Pill({ tone, children }: { tone: Tone; children: string }) {
+export interface Status {
+  tone: Tone;
+  label: string;
+}
+
+/** Names a state in its own words: `in_review` becomes "In review". */
+export const statusOf = <State extends string>(
+  state: State,
+  tones: Record<State, Tone>,
+): Status => ({ tone: tones[state], label: sentenceCase(state) });
+
+export function Pill({ tone, label }: Status) {
   const colours = useColours();
   return (
     <View
@@ -36,7 +49,7 @@ export function Pill({ tone, children }: { tone: Tone; children: string }) {
       }}
     >
       <Text size="label" colour={tone}>
-        {children}
+        {label}
       </Text>
     </View>
   );

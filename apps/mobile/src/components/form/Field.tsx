@@ -1,60 +1,13 @@
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { useColours } from '@/theme';
+import { useWorkspace } from '@/providers/workspace';
 
-import { Text } from '../Text';
+import { DateInput } from './DateInput';
+import { Input, Labelled, type InputProps } from './Input';
+import { Group, SwitchRow } from '../layout/Group';
+import { Segments } from '../Segments';
 
-import type { PropsWithChildren } from 'react';
-
-export function useInputLook() {
-  const { fieldBorder, card, text } = useColours();
-  return {
-    minHeight: 48,
-    paddingLeft: 12,
-    paddingRight: 12,
-    fontSize: 16,
-    borderRadius: 12,
-    borderWidth: 1,
-    borderColor: fieldBorder,
-    backgroundColor: card,
-    color: text,
-  };
-}
-
-export function Input(props: TextInputProps) {
-  return (
-    <TextInput
-      autoCapitalize="none"
-      autoCorrect={false}
-      placeholderTextColor={useColours().quiet}
-      style={useInputLook()}
-      {...props}
-    />
-  );
-}
-
-export function Labelled({
-  label,
-  error,
-  children,
-}: PropsWithChildren<{ label: string; error?: string }>) {
-  return (
-    <View style={{ gap: 4 }}>
-      <Text size="small" colour="quiet">
-        {label}
-      </Text>
-      {children}
-      {!!error && (
-        <Text size="small" colour="bad" role="alert">
-          {error}
-        </Text>
-      )}
-    </View>
-  );
-}
-
-interface Props<Values extends FieldValues, Output> extends TextInputProps {
+export interface Bound<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: Path<Values>;
   label: string;
@@ -65,11 +18,54 @@ export function Field<Values extends FieldValues, Output>({
   name,
   label,
   ...input
-}: Props<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+}: Bound<Values, Output> & InputProps) {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
   return (
-    <Labelled label={label} error={fieldState.error?.message}>
-      <Input aria-label={label} value={field.value} onChangeText={field.onChange} {...input} />
+    <Labelled label={label} error={error?.message}>
+      <Input ref={ref} aria-label={label} value={value} onChangeText={onChange} {...input} />
     </Labelled>
+  );
+}
+
+/** Its schema is `amountText`. The label gains the currency. */
+export function AmountField<Values extends FieldValues, Output>(
+  props: Bound<Values, Output> & InputProps,
+) {
+  const { currency } = useWorkspace().membership.tenant;
+  return <Field inputMode="decimal" {...props} label={`${props.label} (${currency})`} />;
+}
+
+export function DateField<Values extends FieldValues, Output>(props: Bound<Values, Output>) {
+  const { field, fieldState } = useController(props);
+  return (
+    <Labelled label={props.label} error={fieldState.error?.message}>
+      <DateInput label={props.label} value={field.value} onChange={field.onChange} />
+    </Labelled>
+  );
+}
+
+export function ChoiceField<Values extends FieldValues, Output, Option extends string>(
+  props: Bound<Values, Output> & {
+    options: readonly Option[];
+    nameOf?: (option: Option) => string;
+  },
+) {
+  const { field, fieldState } = useController(props);
+  return (
+    <Labelled label={props.label} error={fieldState.error?.message}>
+      <Segments<Option> {...props} chosen={field.value} choose={field.onChange} />
+    </Labelled>
+  );
+}
+
+export function SwitchField<Values extends FieldValues, Output>(props: Bound<Values, Output>) {
+  const { field } = useController(props);
+  return (
+    <Group>
+      <SwitchRow title={props.label} value={field.value} onChange={field.onChange} />
+    </Group>
   );
 }

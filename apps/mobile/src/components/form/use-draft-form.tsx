@@ -1,84 +1,134 @@
 import { readStored } from '@companion/till';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import { scopeOf } from '@/providers/connection';
 import { useWorkspace } from '@/providers/workspace';
-import { openValues } from '@/storage/values';
 
 import { Button } from '../Button';
 import { Card, Row } from '../layout/Card';
 import { Text } from '../Text';
 
+import type { Result } from '@companion/core';
+
 const SAVE_EVERY_MS = 2000;
-const draft = z.object({
-  v: z.literal(1),
-  values: z.record(z.string(), z.string()),
-  savedAt: z.number(),
-});
 
-type Typed = Record<string, string>;
+export interface FormSpec<Values extends FieldValues, Output> {
+  /** Names the form and its record, such as `payment-${id}`. */
+  name: string;
+  schema: z.ZodType<Output, Values>;
+  /** What the fields hold at first, as they would be typed. */
+  defaults: NoInfer<Values & DefaultValues<Values>>;
+}
 
-/** A validated form of typed fields whose draft is saved, offered on reopening, and cleared on submit. */
-export function useDraftForm<Output>(
-  formKey: string,
-  schema: z.ZodType<Output, Typed>,
-  defaultValues: Typed,
-) {
-  const { membership } = useWorkspace();
-  const [drafts] = useState(() => openValues(`${scopeOf(membership)}.drafts`));
+export interface DraftForm<Values extends FieldValues, Output> extends UseFormReturn<
+  Values,
+  unknown,
+  Output
+> {
+  /** Validates, then sends. Success clears the draft; a failure becomes `problem`. */
+  submit(send: (values: Output) => Promise<Result<unknown>>): Promise<void>;
+  discardDraft(): void;
+  problem?: string;
+  busy: boolean;
+  restoreOffer: ReactNode;
+}
+
+/** A draft holds what was typed, valid or not, so only its outline is checked against the form's. */
+function draftOf<Values extends FieldValues>(defaults: Values) {
+  const fits = (values: unknown): boolean =>
+    Object.entries(defaults).every(
+      ([field, value]) => value === null || typeof Object(values)[field] === typeof value,
+    );
+  return z.object({ v: z.literal(1), savedAt: z.number(), values: z.custom<Values>(fits) });
+}
+
+/** A validated form whose draft is saved every 2 s, offered on reopening, and cleared on submit. */
+export function useDraftForm<Values extends FieldValues, Output>({
+  name,
+  schema,
+  defaults,
+}: FormSpec<Values, Output>): DraftForm<Values, Output> {
+  const { drafts } = useWorkspace();
   const [offered, setOffered] = useState(
-    () => readStored(draft, drafts.getString(formKey))?.values,
+    () => readStored(draftOf<Values>(defaults), drafts.getString(name))?.values,
   );
-  const { control, handleSubmit, reset, subscribe } = useForm<Typed, unknown, Output>({
+  const [problem, setProblem] = useState<string>();
+  const [busy, setBusy] = useState(false);
+  const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
-    defaultValues,
+    defaultValues: defaults,
   });
-  const unsaved = useRef<Typed>(undefined);
+  const { subscribe } = form;
+  const unsaved = useRef<Values>(undefined);
+  const sending = useRef(false);
 
   useEffect(() => {
     function save(): void {
-      if (unsaved.current)
-        drafts.set(formKey, JSON.stringify({ v: 1, values: unsaved.current, savedAt: Date.now() }));
+      const values = unsaved.current;
       unsaved.current = undefined;
+      try {
+        if (values) drafts.set(name, JSON.stringify({ v: 1, values, savedAt: Date.now() }));
+      } catch {
+        // The form still holds what was typed; only its recovery after a crash is lost.
+      }
     }
     const timer = setInterval(save, SAVE_EVERY_MS);
     const unsubscribe = subscribe({
-      formState: { values: true },
-      callback: ({ values }) => void (unsaved.current = values),
+      formState: { values: true, isDirty: true },
+      callback({ values, isDirty }) {
+        if (isDirty) unsaved.current = values;
+      },
     });
     return () => {
       clearInterval(timer);
       unsubscribe();
       save();
     };
-  }, [drafts, formKey, subscribe]);
+  }, [drafts, name, subscribe]);
 
-  function discard(): void {
+  function discardDraft(): void {
     unsaved.current = undefined;
-    drafts.remove(formKey);
+    drafts.remove(name);
     setOffered(undefined);
   }
   function restore(): void {
-    reset({ ...defaultValues, ...offered });
+    form.reset(offered, { keepDefaultValues: true });
     setOffered(undefined);
   }
 
+  async function submit(send: (values: Output) => Promise<Result<unknown>>): Promise<void> {
+    if (sending.current) return;
+    sending.current = true;
+    setBusy(true);
+    setProblem(undefined);
+    let done = false;
+    await form
+      .handleSubmit(async (values) => {
+        const outcome = await send(values);
+        done = outcome.ok;
+        if (!outcome.ok) setProblem(outcome.problem);
+      })()
+      .finally(() => {
+        if (done) discardDraft();
+        sending.current = false;
+        setBusy(false);
+      });
+  }
+
   return {
-    control,
-    /** `send` resolves to true once the work is done; otherwise the draft stays. */
-    submit: (send: (values: Output) => Promise<boolean>): Promise<void> =>
-      handleSubmit(async (values) => {
-        if (await send(values)) discard();
-      })(),
+    ...form,
+    submit,
+    discardDraft,
+    problem,
+    busy,
     restoreOffer: offered && (
       <Card selected>
         <Text size="small">You left this form unfinished.</Text>
         <Row style={{ justifyContent: 'flex-start' }}>
-          <Button label="Restore" onPress={restore} />
-          <Button outlined label="Discard" onPress={discard} />
+          <Button compact label="Restore" onPress={restore} />
+          <Button compact look="outlined" label="Discard" onPress={discardDraft} />
         </Row>
       </Card>
     ),

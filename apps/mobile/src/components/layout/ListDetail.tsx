@@ -1,13 +1,26 @@
-import { useState, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useSizeClass } from '@/theme';
+import { useColours, useSizeClass } from '@/theme';
 
-import { Button } from '../Button';
 import { Empty } from '../feedback/Empty';
+import { BackContext } from '../screen-context';
+import { useBackKey } from './use-back-key';
+
+export interface Choice {
+  chosen?: string;
+  choose: (id?: string) => void;
+}
+
+/** The open record is the address's `id`, so that a link can lead to it and a reload keeps it. */
+export function useChoice(): Choice {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  return { chosen: id || undefined, choose: (next) => router.setParams({ id: next }) };
+}
 
 interface Props {
-  list: (chosen: string | undefined, choose: (id: string) => void) => ReactNode;
+  list: ReactNode;
   detail: (id: string) => ReactNode;
   /** Shown beside the list until something is chosen. */
   hint: string;
@@ -15,25 +28,27 @@ interface Props {
 
 /** Side by side on a tablet, one at a time on a phone. Both stay mounted, so rotation loses nothing. */
 export function ListDetail({ list, detail, hint }: Props) {
-  const [chosen, choose] = useState<string>();
+  const { chosen, choose } = useChoice();
   const phone = useSizeClass() === 'phone';
+  const { border } = useColours();
+  const back = phone && chosen ? () => choose(undefined) : undefined;
+  useBackKey(back);
   return (
     <View style={{ flex: 1, flexDirection: 'row' }}>
-      <View style={{ flex: 1, display: phone && chosen ? 'none' : 'flex' }}>
-        {list(chosen, choose)}
-      </View>
-      <View style={{ flex: 1, display: phone && !chosen ? 'none' : 'flex' }}>
-        {phone && (
-          <View style={{ paddingHorizontal: 16, paddingTop: 12, alignItems: 'flex-start' }}>
-            <Button
-              outlined
-              icon="chevron-back"
-              label="Back to the list"
-              onPress={() => choose(undefined)}
-            />
-          </View>
-        )}
-        {chosen ? detail(chosen) : <Empty icon="reader-outline" message={hint} />}
+      <View style={{ flex: 1, display: back ? 'none' : 'flex' }}>{list}</View>
+      <View
+        style={[
+          { flex: 1, display: phone && !chosen ? 'none' : 'flex', justifyContent: 'center' },
+          !phone && { borderLeftWidth: 1, borderColor: border },
+        ]}
+      >
+        <BackContext value={back}>
+          {chosen ? (
+            <Fragment key={chosen}>{detail(chosen)}</Fragment>
+          ) : (
+            <Empty icon="reader-outline" message={hint} />
+          )}
+        </BackContext>
       </View>
     </View>
   );

@@ -1,38 +1,67 @@
-import { ScrollView } from 'react-native';
+import { use, type PropsWithChildren, type ReactNode } from 'react';
+import { RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColours } from '@/theme';
 
+import { IconButton } from '../Button';
+import { BackContext } from '../screen-context';
 import { Text } from '../Text';
+import { Row } from './Card';
+import { Scroller } from './Scroller';
+import { usePull } from './use-pull';
 
-import type { PropsWithChildren } from 'react';
+export interface HeadingProps {
+  title: string;
+  /** The main action, or a status, at the title's right. */
+  aside?: ReactNode;
+}
 
-/** A scrolling column of readable width. `alone` is for a page with no header above it. */
-export function Page({
-  title,
-  alone,
-  children,
-}: PropsWithChildren<{ title: string; alone?: boolean }>) {
-  const insets = useSafeAreaInsets();
+export function Heading({ title, aside }: HeadingProps) {
+  const back = use(BackContext);
   return (
-    <ScrollView
+    <Row style={{ minHeight: 44, gap: 8 }}>
+      {back && (
+        <View style={{ marginLeft: -12, marginRight: -8 }}>
+          <IconButton icon="chevron-back" label="Back" onPress={back} />
+        </View>
+      )}
+      <Text size="title" role="heading" style={{ flex: 1 }}>
+        {title}
+      </Text>
+      {aside}
+    </Row>
+  );
+}
+
+interface Props extends PropsWithChildren, Partial<HeadingProps> {
+  /** For a page with no header above it and no tabs below. */
+  alone?: boolean;
+  /** Pulling down calls it. */
+  refresh?: () => Promise<unknown>;
+}
+
+/** A scrolling column of readable width. */
+export function Page({ title, aside, alone, refresh, children }: Props) {
+  const insets = useSafeAreaInsets();
+  const pull = usePull(refresh);
+  return (
+    <Scroller
       style={{ flex: 1, backgroundColor: useColours().page }}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+      refreshControl={refresh && <RefreshControl {...pull} />}
       contentContainerStyle={{
         padding: 16,
-        paddingTop: alone ? insets.top + 48 : 16,
-        paddingBottom: insets.bottom + 24,
+        paddingTop: alone ? insets.top + 32 : 8,
+        paddingBottom: (alone ? insets.bottom : 0) + 32,
         gap: 12,
         width: '100%',
-        maxWidth: 560,
+        maxWidth: alone ? 480 : 680,
         alignSelf: 'center',
       }}
     >
-      <Text size={alone ? 'figure' : 'title'} role="heading">
-        {title}
-      </Text>
+      {!!title && <Heading title={title} aside={aside} />}
       {children}
-    </ScrollView>
+    </Scroller>
   );
 }

@@ -1,34 +1,23 @@
-import { Switch } from 'react-native';
-
-import { Card, Row } from '@/components/layout/Card';
+import { Group, GroupRow } from '@/components/layout/Group';
 import { Page } from '@/components/layout/Page';
-import { Text } from '@/components/Text';
-import { CloseShift } from '@/features/pos';
+import { open } from '@/navigation/open';
+import { screensOf } from '@/navigation/screens';
 import { useWorkspace } from '@/providers/workspace';
-import { setAmountsHidden, useAmountsHidden } from '@/stores/session';
-import { useColours } from '@/theme';
 
 export function MoreScreen() {
-  const { userId } = useWorkspace().membership;
-  const hidden = useAmountsHidden();
-  const colours = useColours();
+  const screens = screensOf(useWorkspace().membership);
+  const groups = new Set(screens.flatMap(({ group }) => group ?? []));
   return (
     <Page title="More">
-      <CloseShift />
-      <Card>
-        <Row>
-          <Text>Hide amounts</Text>
-          <Switch
-            trackColor={{ false: colours.quiet, true: colours.action }}
-            aria-label="Hide amounts"
-            value={hidden}
-            onValueChange={(on) => setAmountsHidden(userId, on)}
-          />
-        </Row>
-        <Text size="small" colour="quiet">
-          Shows •••• in place of money until you tap it.
-        </Text>
-      </Card>
+      {[...groups].map((heading) => (
+        <Group key={heading} title={heading}>
+          {screens
+            .filter(({ group }) => group === heading)
+            .map(({ name, icon, title }) => (
+              <GroupRow key={name} icon={icon} title={title} onPress={() => open(name)} />
+            ))}
+        </Group>
+      ))}
     </Page>
   );
 }

@@ -1,115 +1,130 @@
-import { businessDay, formatMoment, plural, sentenceCase } from '@companion/core';
-import { hasReceipt, type SaleRecord, type Till } from '@companion/till';
-import { useEffect, useState } from 'react';
+import { describeFailure, formatMoment, plural } from '@companion/core';
+import { hasReceipt, type SyncItem, type Till } from '@companion/till';
+import { formatDistanceStrict } from 'date-fns';
+import { router } from 'expo-router';
+import { useState } from 'react';
 
-import { Amount } from '@/components/Amount';
 import { Button } from '@/components/Button';
-import { Empty } from '@/components/feedback/Empty';
-import { Notice, Pill } from '@/components/feedback/Notice';
-import { DateField } from '@/components/form/DateField';
-import { Card, Row } from '@/components/layout/Card';
-import { ListDetail } from '@/components/layout/ListDetail';
-import { Page } from '@/components/layout/Page';
-import { Text } from '@/components/Text';
-import { Receipt } from '@/features/pos';
-import { useTill, useWorkspace } from '@/providers/workspace';
+import { Notice, statusOf } from '@/components/feedback/Notice';
+import { Progress } from '@/components/feedback/Progress';
+import { SetAsideNotice } from '@/components/feedback/SetAsideNotice';
+import { ItemCard } from '@/components/layout/ItemCard';
+import { List, whole } from '@/components/layout/List';
+import { Segments } from '@/components/Segments';
+import { Hint } from '@/components/Text';
+import { open } from '@/navigation/open';
+import { useFromTill, useTill, useWorkspace } from '@/providers/workspace';
 
-const SHOWN = 50;
-const TONES = {
-  failed: 'bad',
-  rejected: 'bad',
-  unconfirmed: 'waiting',
-  pending: 'waiting',
-  synced: 'good',
-} as const;
+import { describe, stateOf, TONES } from './describe';
+import { OthersWork } from './OthersWork';
 
-function statusOf({ state, upload }: SaleRecord): keyof typeof TONES {
-  if (upload === 'pending' || upload === 'failed') return upload;
-  return state === 'rejected' || state === 'unconfirmed' ? state : 'synced';
+const FILTERS = {
+  all: Object.keys(TONES),
+  pending: ['unconfirmed', 'pending', 'draft'],
+  failed: ['failed', 'rejected'],
+  synced: ['returned', 'synced'],
+};
+
+/** A draft that its user submitted or discarded was never uploaded as such, and is left out. */
+function listed({ ledger }: Till, states: string[]): SyncItem[] {
+  const newest = [...ledger.items.values()]
+    .filter((item) => item.kind !== 'work' || item.upload !== 'done' || item.request)
+    .map((item) => ({ item, state: stateOf(item), at: describe(item).createdAt }))
+    .sort((a, b) => (a.at < b.at ? 1 : -1));
+  return states.flatMap((state) => newest.filter((one) => one.state === state).map(({ item }) => item));
 }
 
-/** What needs attention comes first, then the newest. */
-function listed({ ledger }: Till): SaleRecord[] {
-  const newest = [...ledger.sales.values()].reverse();
-  return Object.keys(TONES).flatMap((status) =>
-    newest.filter((record) => statusOf(record) === status),
+function show(item: SyncItem): (() => void) | undefined {
+  if (item.kind === 'work') return () => router.navigate(item.screen);
+  if (item.kind === 'cash') return undefined;
+  if (item.state === 'unconfirmed') return () => open('pos');
+  return hasReceipt(item) ? () => open('history', { id: item.id }) : undefined;
+}
+
+function Item({ item }: { item: SyncItem }) {
+  const { till } = useWorkspace();
+  const { title, amount, createdAt } = describe(item);
+  const state = stateOf(item);
+  const age = formatDistanceStrict(createdAt, Math.max(till.now(), Date.parse(createdAt)));
+  const tries = item.upload !== 'done' && item.attempts > 0;
+  const { reason, resolution } = item.kind === 'work' ? {} : item;
+  return (
+    <ItemCard
+      title={title}
+      subtitle={`${age} ago${tries ? ` · ${plural(item.attempts, 'attempt')}` : ''}`}
+      amount={amount}
+      status={statusOf(state, TONES)}
+      onPress={show(item)}
+    >
+      <Notice>{item.lastError}</Notice>
+      <Notice>{state === 'rejected' && `${reason?.message} A manager will review it.`}</Notice>
+      {state === 'draft' && <Hint>It stays on this device until you submit it.</Hint>}
+      {resolution && <Hint>{`Reviewed by ${resolution.by}: ${resolution.note}`}</Hint>}
+    </ItemCard>
   );
 }
 
-function SyncList({ chosen, choose }: { chosen?: string; choose: (id: string) => void }) {
-  const { till, membership } = useWorkspace();
-  const unsynced = useTill(({ ledger }) => ledger.queued.size);
+function Summary() {
+  const { timeZone } = useWorkspace().membership.tenant;
+  const unsynced = useTill(({ ledger }) => ledger.unsynced.size);
   const damaged = useTill(({ ledger }) => ledger.damaged.size);
-  const [all, setRecords] = useState(() => listed(till));
-  const [shown, setShown] = useState(SHOWN);
-  const [day, setDay] = useState('');
-  const { timeZone } = membership.tenant;
-  const records = day
-    ? all.filter(({ sale }) => businessDay(sale.createdAt, timeZone) === day)
-    : all;
-  useEffect(() => till.subscribe(() => setRecords(listed(till))), [till]);
-
+  const syncedAt = useTill(({ ledger }) => ledger.contact?.syncedAt);
+  const failure = useTill(({ sync }) => sync.failure);
+  const progress = useTill(({ sync }) => sync.progress);
   return (
-    <Page title="Sync centre">
-      {unsynced > 0 && (
-        <Notice tone="waiting">{`${plural(unsynced, 'item')} on this device only. Losing the device or removing the app before upload destroys unsynced work.`}</Notice>
-      )}
-      {damaged > 0 && (
-        <Notice>{`${plural(damaged, 'record')} on this device could not be read. Nothing was deleted.`}</Notice>
-      )}
-      {unsynced > 0 && <Button label="Retry all" onPress={() => till.sync.run()} />}
-      {all.length > 0 && <DateField label="Show one day" value={day} onChange={setDay} />}
-      {!!day && <Button outlined label="Show all days" onPress={() => setDay('')} />}
-      {records.length === 0 && (
-        <Empty
-          icon="cloud-done-outline"
-          message={day ? 'Nothing was sold that day.' : 'Nothing to sync yet – make a sale.'}
+    <>
+      <Hint>{syncedAt ? `Last synced ${formatMoment(syncedAt, timeZone)}` : 'Not synced yet'}</Hint>
+      {progress && progress.total > 1 && (
+        <Progress
+          label={`Uploaded ${progress.done} of ${progress.total}`}
+          share={progress.done / progress.total}
         />
       )}
-      {records.slice(0, shown).map((record) => (
-        <Card key={record.id} selected={record.id === chosen} onPress={() => choose(record.id)}>
-          <Row>
-            <Text size="strong">
-              {record.state === 'cancelled' || record.state === 'refused'
-                ? sentenceCase(record.state)
-                : 'Sale'}{' '}
-              {record.receiptNumber}
-            </Text>
-            <Amount value={record.sale.total} />
-          </Row>
-          <Row>
-            <Text size="small" colour="quiet">
-              {formatMoment(record.sale.createdAt, timeZone)}
-            </Text>
-            <Pill tone={TONES[statusOf(record)]}>{sentenceCase(statusOf(record))}</Pill>
-          </Row>
-          <Notice>{record.reason?.message ?? record.lastError}</Notice>
-        </Card>
-      ))}
-      {records.length > shown && (
-        <Button outlined label="Show more" onPress={() => setShown(shown + SHOWN)} />
-      )}
-    </Page>
-  );
-}
-
-function SyncDetail({ id }: { id: string }) {
-  const record = useTill(({ ledger }) => ledger.sales.get(id));
-  if (!record || !hasReceipt(record))
-    return <Empty icon="receipt-outline" message="This sale has no receipt." />;
-  return (
-    <Page title="Receipt (copy)">
-      <Receipt record={record} />
-    </Page>
+      <Notice tone="quiet">{failure && describeFailure(failure)}</Notice>
+      <Notice tone="waiting">
+        {unsynced > 0 &&
+          `${plural(unsynced, 'item')} on this device only. Losing the device or removing the app before upload destroys unsynced work.`}
+      </Notice>
+      <Notice>
+        {damaged > 0 &&
+          `${plural(damaged, 'record')} on this device could not be read. Nothing is deleted: what is left of an unsynced one goes to a manager for review.`}
+      </Notice>
+      <SetAsideNotice />
+      <OthersWork />
+    </>
   );
 }
 
 export function SyncScreen() {
+  const { sync } = useWorkspace().till;
+  const [filter, setFilter] = useState<keyof typeof FILTERS>('all');
+  const [retrying, setRetrying] = useState(false);
+  const items = useFromTill(
+    ({ ledger }) => ledger.version,
+    (till) => listed(till, FILTERS[filter]),
+  );
+  function retry(): void {
+    setRetrying(true);
+    void sync.run().finally(() => setRetrying(false));
+  }
   return (
-    <ListDetail
-      hint="Choose a sale to see its receipt."
-      list={(chosen, choose) => <SyncList chosen={chosen} choose={choose} />}
-      detail={(id) => <SyncDetail id={id} />}
-    />
+    <List
+      title="Sync centre"
+      aside={<Button compact icon="refresh" label="Retry all" busy={retrying} onPress={retry} />}
+      listing={whole(items, () => sync.run())}
+      item={(item) => <Item item={item} />}
+      empty={{
+        icon: 'cloud-done-outline',
+        message: filter === 'all' ? 'Nothing to sync – sales and drafts appear here.' : `Nothing is ${filter}.`,
+      }}
+    >
+      <Summary />
+      <Segments
+        label="Show"
+        options={['all', 'pending', 'failed', 'synced']}
+        chosen={filter}
+        choose={setFilter}
+      />
+    </List>
   );
 }

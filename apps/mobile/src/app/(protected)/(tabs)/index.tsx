@@ -1,1 +1,1 @@
-export { PosScreen as default } from '@/features/pos/PosScreen';
+export { Landing as default } from '@/navigation/Landing';

@@ -1,0 +1,45 @@
+import { Modal, ScrollView } from 'react-native';
+
+import { useColours } from '@/theme';
+
+import { Button } from '../Button';
+import { Card } from '../layout/Card';
+import { Text } from '../Text';
+
+import type { PropsWithChildren } from 'react';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  message?: string;
+  cancelLabel?: string;
+  onCancel: () => void;
+}
+
+/** A question, open while it is mounted. Its children are the answers besides Cancel. */
+export function Dialog({ title, message, cancelLabel = 'Cancel', onCancel, children }: Props) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onCancel}
+    >
+      <ScrollView
+        style={{ backgroundColor: useColours().scrim }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: 24 }}
+      >
+        <Card style={{ width: '100%', maxWidth: 400, alignSelf: 'center', gap: 12 }}>
+          <Text size="title" role="heading">
+            {title}
+          </Text>
+          {!!message && <Text colour="secondary">{message}</Text>}
+          {children}
+          <Button look="plain" label={cancelLabel} onPress={onCancel} />
+        </Card>
+      </ScrollView>
+    </Modal>
+  );
+}

@@ -1,0 +1,20 @@
+import { use } from 'react';
+
+import { ModeContext } from '@/theme';
+
+import { useInputLook } from './Input';
+
+import type { DateInputProps } from './DateInput';
+
+export function DateInput({ label, value, onChange }: DateInputProps) {
+  const look = { ...useInputLook(), colorScheme: use(ModeContext) };
+  return (
+    <input
+      type="date"
+      aria-label={label}
+      value={value}
+      onChange={({ target }) => onChange(target.value)}
+      style={{ ...look, borderStyle: 'solid', boxSizing: 'border-box', fontFamily: 'system-ui' }}
+    />
+  );
+}

@@ -1,0 +1,117 @@
+import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
+
+import { useColours } from '@/theme';
+
+import { IconButton } from '../Button';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+
+import type { PropsWithChildren, Ref } from 'react';
+
+export function useInputLook() {
+  const { fieldBorder, card, text } = useColours();
+  return {
+    minHeight: 48,
+    minWidth: 0,
+    paddingLeft: 12,
+    paddingRight: 12,
+    fontSize: 16,
+    borderRadius: 12,
+    borderWidth: 1,
+    borderColor: fieldBorder,
+    backgroundColor: card,
+    color: text,
+  };
+}
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+const PROSE = { minHeight: 96, paddingVertical: 12, textAlignVertical: 'top' } as const;
+
+export function Input({ style, ...props }: InputProps) {
+  return (
+    <TextInput
+      autoCapitalize={props.multiline ? 'sentences' : 'none'}
+      autoCorrect={!!props.multiline}
+      placeholderTextColor={useColours().quiet}
+      style={[useInputLook(), props.multiline && PROSE, style]}
+      {...props}
+    />
+  );
+}
+
+interface SearchProps extends InputProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchInput({ label, ...input }: SearchProps) {
+  return (
+    <View style={{ flexGrow: 1, flexShrink: 1, justifyContent: 'center' }}>
+      <Input
+        aria-label={label}
+        placeholder={label}
+        maxLength={100}
+        enterKeyHint="search"
+        style={{ paddingLeft: 40, paddingRight: input.value ? 44 : 8 }}
+        {...input}
+      />
+      <View style={{ position: 'absolute', left: 12, pointerEvents: 'none' }}>
+        <Icon name="search-outline" />
+      </View>
+      {!!input.value && (
+        <View style={{ position: 'absolute', right: 2 }}>
+          <IconButton icon="close" label="Clear the search" onPress={() => input.onChangeText('')} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface ChooserProps {
+  label: string;
+  value?: string;
+  placeholder: string;
+  icon?: IconName;
+  onPress: () => void;
+}
+
+/** Looks like a field, and opens a picker. */
+export function ChooserInput({ label, value, placeholder, icon, onPress }: ChooserProps) {
+  const { color: _colour, fontSize: _size, ...look } = useInputLook();
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label}: ${value || placeholder}`}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        look,
+        { flexDirection: 'row', alignItems: 'center', gap: 8, opacity: pressed ? 0.7 : 1 },
+      ]}
+    >
+      <Text colour={value ? 'text' : 'quiet'} numberOfLines={1} style={{ flex: 1 }}>
+        {value || placeholder}
+      </Text>
+      <Icon name={icon ?? 'chevron-down'} />
+    </Pressable>
+  );
+}
+
+export function Labelled(props: PropsWithChildren<{ label: string; error?: string }>) {
+  return (
+    <View style={{ gap: 4 }}>
+      <Text size="small" colour="secondary">
+        {props.label}
+      </Text>
+      {props.children}
+      {!!props.error && (
+        <Text size="small" colour="bad" role="alert">
+          {props.error}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+
+import { Amount } from '../Amount';
+import { Card, Row } from './Card';
+import { Pill, type Status } from '../feedback/Notice';
+import { Hint, Text } from '../Text';
+
+import type { PropsWithChildren } from 'react';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  amount?: number | null;
+  /** Stands where the amount would, for a quantity or a count. */
+  figure?: string;
+  status?: Status;
+  selected?: boolean;
+  onPress?: () => void;
+}
+
+/** A list's card: name and date at left, amount over status at right. */
+export function ItemCard({ title, subtitle, amount, figure, status, children, ...card }: Props) {
+  return (
+    <Card {...card}>
+      <Row style={{ alignItems: 'flex-start' }}>
+        <View style={{ flex: 1, gap: 4 }}>
+          <Text size="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          {!!subtitle && <Hint>{subtitle}</Hint>}
+        </View>
+        <View style={{ alignItems: 'flex-end', gap: 4, maxWidth: '60%' }}>
+          {typeof amount === 'number' && <Amount value={amount} />}
+          {!!figure && <Text size="strong">{figure}</Text>}
+          {status && <Pill {...status} />}
+        </View>
+      </Row>
+      {children}
+    </Card>
+  );
+}

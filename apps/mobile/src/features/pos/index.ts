@@ -1,2 +1,0 @@
-export { Receipt } from './Receipt';
-export { CloseShift } from './CloseShift';
