@@ -57,6 +57,7 @@ whenChanged(
       },
     );
     cpSync('apps/mobile/dist', 'dist/web', { recursive: true });
+    cpSync('node_modules/zxing-wasm/dist/reader/zxing_reader.wasm', 'dist/web/zxing_reader.wasm');
     const files = filesIn('dist/web');
     for (const file of files)
       writeFileSync(`dist/web/${file}.gz`, gzipSync(readFileSync(`dist/web/${file}`)));

@@ -7,6 +7,10 @@ import { chromium } from '@playwright/test';
 
 import { findChromium } from '../../scripts/chromium.js';
 
+export const PASSWORD = 'demo-password';
+export const PHONE = { viewport: { width: 390, height: 800 } };
+export const TABLET = { viewport: { width: 1080, height: 760 } };
+
 /** The built `companion demo` on a scratch folder, and a browser profile that outlives its browser. */
 export async function openDemo() {
   const folder = mkdtempSync(join(tmpdir(), 'companion-'));
@@ -34,23 +38,24 @@ export async function openDemo() {
       })
     ).json();
   }
-  const { token, memberships } = await call(
-    '/auth/login',
-    {},
-    {
-      email: 'manager@demo.test',
-      password: 'demo-password',
-      deviceId: 'office',
-      deviceName: 'Office',
-    },
-  );
-  const headers = { Authorization: `Bearer ${token}`, 'X-Membership-Id': memberships[0].id };
+  /** Calls the API as a demo login, in its first workspace of that kind. */
+  async function as(name, kind = 'business') {
+    const login = { email: `${name}@demo.test`, password: PASSWORD };
+    const device = { deviceId: 'office', deviceName: 'Office' };
+    const { token, memberships } = await call('/auth/login', {}, { ...login, ...device });
+    const { id } = memberships.find((membership) => membership.kind === kind);
+    const headers = { Authorization: `Bearer ${token}`, 'X-Membership-Id': id };
+    return Object.assign((path, body) => call(path, headers, body), { headers });
+  }
+  const asManager = await as('manager');
+  const others = [];
 
   return {
     url,
     data,
-    headers,
-    asManager: (path, body) => call(path, headers, body),
+    headers: asManager.headers,
+    as,
+    asManager,
     importProducts(products) {
       const file = join(folder, 'products.csv');
       const rows = products.map(
@@ -78,40 +83,21 @@ export async function openDemo() {
       await browser?.close();
       browser = await chromium.launchPersistentContext(join(folder, 'profile'), {
         executablePath: findChromium(),
-        viewport: { width: 390, height: 800 },
+        ...PHONE,
         ...options,
       });
       return browser.pages()[0];
     },
+    /** Another browser, with storage of its own. */
+    async otherDevice(options = {}) {
+      others.push(await chromium.launch({ executablePath: findChromium() }));
+      return others.at(-1).newPage({ ...PHONE, ...options });
+    },
     async close() {
-      await browser?.close();
+      await Promise.all([browser, ...others].map((open) => open?.close()));
       await new Promise((resolve) => server.once('exit', resolve).kill());
       rmSync(folder, { recursive: true, force: true });
     },
   };
 }
 
-export const press = (page, name) =>
-  page.getByRole('button', { name, exact: true }).first().click();
-
-export async function signIn(page, password = 'demo-password') {
-  await page.getByLabel('Email').fill('cashier@demo.test');
-  await page.getByLabel('Password').fill(password);
-  await press(page, 'Sign in');
-}
-
-export async function startShift(page, url) {
-  await page.goto(url);
-  await signIn(page);
-  await press(page, 'Sunrise Mini-Market, cashier');
-  await page.getByRole('radio', { name: 'Till 1' }).click();
-  await page.getByLabel('Opening float').fill('1,000.00');
-  await press(page, 'Prepare shift');
-  await page.getByLabel('Search products').waitFor({ timeout: 120_000 });
-  await page.evaluate(() => navigator.serviceWorker.ready);
-}
-
-export async function scan(page, code) {
-  await page.getByLabel('Search products').fill(code);
-  await page.keyboard.press('Enter');
-}

@@ -1,4 +1,4 @@
-import { peopleApi, sentenceCase } from '@companion/core';
+import { notificationsApi, sentenceCase } from '@companion/core';
 import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,7 +39,7 @@ function SyncChip() {
 }
 
 function Bell() {
-  const unread = useRead(peopleApi.unread, {}, { everyMs: 30_000 }).value?.count ?? 0;
+  const unread = useRead(notificationsApi.unread, {}, { everyMs: 30_000 }).value?.unread ?? 0;
   return (
     <IconButton
       icon="notifications-outline"

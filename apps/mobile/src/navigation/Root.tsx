@@ -2,12 +2,11 @@ import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/Button';
 import { Empty } from '@/components/feedback/Empty';
+import { InputRoot } from '@/components/layout/InputRoot';
 import { Page } from '@/components/layout/Page';
-import { KeyboardProvider } from '@/components/layout/Scroller';
 import { leave } from '@/providers/api';
 import { useDeviceLock } from '@/providers/lock';
 import { useUpkeep } from '@/providers/upkeep';
@@ -21,9 +20,7 @@ function Frame({ children }: PropsWithChildren) {
   return (
     <ModeContext value={mode}>
       <StatusBar style={mode === 'dark' ? 'light' : 'dark'} />
-      <GestureHandlerRootView style={{ flex: 1 }}>
-        <KeyboardProvider>{children}</KeyboardProvider>
-      </GestureHandlerRootView>
+      <InputRoot>{children}</InputRoot>
     </ModeContext>
   );
 }
@@ -50,7 +47,11 @@ function Routes() {
   useUpkeep();
   return (
     <Stack
-      screenOptions={{ headerShown: false, animation: 'none', contentStyle: { backgroundColor: page } }}
+      screenOptions={{
+        headerShown: false,
+        animation: 'none',
+        contentStyle: { backgroundColor: page },
+      }}
       // The screens are unmounted, not covered: an open modal would show above a cover.
       screenLayout={({ children }) => (locked ? <Locked unlock={unlock} /> : children)}
     >

@@ -49,7 +49,8 @@ export async function fetchView<E extends Endpoint>(
   signal?: AbortSignal,
 ): Promise<AnswerOf<E>> {
   const answer = await api.call(route, input);
-  if (isKept(route, input) && !signal?.aborted) void views.save(toRequest(route, input).url, answer);
+  if (isKept(route, input) && !signal?.aborted)
+    void views.save(toRequest(route, input).url, answer);
   return answer;
 }
 

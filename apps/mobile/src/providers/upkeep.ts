@@ -65,7 +65,10 @@ function clearDeparted(currentIds: string): void {
 export function keepViewsFresh(queries: QueryClient, { ledger, subscribe }: Till): () => void {
   const refetch = (): void => void queries.invalidateQueries();
   let unsynced = ledger.unsynced.size;
-  const foreground = AppState.addEventListener('change', (state) => state === 'active' && refetch());
+  const foreground = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && refetch(),
+  );
   const stops = [
     useOnline.subscribe((online) => online && refetch()),
     () => foreground.remove(),

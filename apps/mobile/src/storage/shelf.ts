@@ -8,7 +8,8 @@ export function openShelf<Value extends string | Uint8Array>(name: string): Shel
   return {
     get: async (key) =>
       (await db.all<{ value: Value }>('select value from shelf where key = ?', key))[0]?.value,
-    keys: async () => (await db.all<{ key: string }>('select key from shelf')).map(({ key }) => key),
+    keys: async () =>
+      (await db.all<{ key: string }>('select key from shelf')).map(({ key }) => key),
     save: (changes) =>
       db.write(
         changes.map(([key, value]) =>

@@ -7,7 +7,9 @@ import type { Shelf } from '@companion/till';
 export function openShelf<Value extends string | Uint8Array>(name: string): Shelf<Value> {
   let opening: Promise<IDBPDatabase> | undefined;
   const db = (): Promise<IDBPDatabase> =>
-    (opening ??= openDB(name, 1, { upgrade: (created) => void created.createObjectStore('shelf') }));
+    (opening ??= openDB(name, 1, {
+      upgrade: (created) => void created.createObjectStore('shelf'),
+    }));
   return {
     get: async (key) => (await db()).get('shelf', key),
     keys: async () => (await (await db()).getAllKeys('shelf')).map(String),

@@ -11,7 +11,9 @@ import type { Read } from '@/providers/reads';
 import type { ReactNode } from 'react';
 
 export function Spinner({ label = 'Loading' }: { label?: string }) {
-  return <ActivityIndicator aria-label={label} color={useColours().accent} style={{ margin: 32 }} />;
+  return (
+    <ActivityIndicator aria-label={label} color={useColours().accent} style={{ margin: 32 }} />
+  );
 }
 
 /** Stands in for a value that is not there: loading, or the reason with a retry. */

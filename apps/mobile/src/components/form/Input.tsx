@@ -64,7 +64,11 @@ export function SearchInput({ label, ...input }: SearchProps) {
       </View>
       {!!input.value && (
         <View style={{ position: 'absolute', right: 2 }}>
-          <IconButton icon="close" label="Clear the search" onPress={() => input.onChangeText('')} />
+          <IconButton
+            icon="close"
+            label="Clear the search"
+            onPress={() => input.onChangeText('')}
+          />
         </View>
       )}
     </View>

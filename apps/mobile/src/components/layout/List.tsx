@@ -45,7 +45,13 @@ export function List<Item extends { id: string }>(props: Props<Item>) {
           </View>
         }
         ListEmptyComponent={
-          listing.value ? local.length === 0 ? <Empty {...empty} /> : null : <Waiting read={listing} />
+          listing.value ? (
+            local.length === 0 ? (
+              <Empty {...empty} />
+            ) : null
+          ) : (
+            <Waiting read={listing} />
+          )
         }
       />
     </View>

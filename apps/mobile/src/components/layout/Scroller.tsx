@@ -2,8 +2,6 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import type { ScrollViewProps } from 'react-native';
 
-export { KeyboardProvider } from 'react-native-keyboard-controller';
-
 /** Keeps the focused field, and the error beneath it, above the keyboard. */
 export const Scroller = (props: ScrollViewProps) => (
   <KeyboardAwareScrollView bottomOffset={48} {...props} />

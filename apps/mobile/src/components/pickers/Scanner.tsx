@@ -50,7 +50,10 @@ function Viewfinder({ onScan }: { onScan: Scan }) {
   if (!permission.granted || state === 'broken') {
     return (
       <View style={{ flex: 1, padding: 16 }}>
-        <Empty icon="camera-outline" message="The camera is not available. Type the code instead." />
+        <Empty
+          icon="camera-outline"
+          message="The camera is not available. Type the code instead."
+        />
         <CameraSettings />
       </View>
     );

@@ -43,7 +43,8 @@ function Entry({ membership, choose }: { membership: Membership; choose: () => v
           <Row wrap style={{ justifyContent: 'flex-start' }}>
             <Hint>{sentenceCase(role)}</Hint>
             {notes.map(
-              (note, index) => note && <Pill key={note} tone={index ? 'waiting' : 'good'} label={note} />,
+              (note, index) =>
+                note && <Pill key={note} tone={index ? 'waiting' : 'good'} label={note} />,
             )}
           </Row>
         </View>

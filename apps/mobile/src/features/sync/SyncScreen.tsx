@@ -31,7 +31,9 @@ function listed({ ledger }: Till, states: string[]): SyncItem[] {
     .filter((item) => item.kind !== 'work' || item.upload !== 'done' || item.request)
     .map((item) => ({ item, state: stateOf(item), at: describe(item).createdAt }))
     .sort((a, b) => (a.at < b.at ? 1 : -1));
-  return states.flatMap((state) => newest.filter((one) => one.state === state).map(({ item }) => item));
+  return states.flatMap((state) =>
+    newest.filter((one) => one.state === state).map(({ item }) => item),
+  );
 }
 
 function show(item: SyncItem): (() => void) | undefined {
@@ -115,7 +117,10 @@ export function SyncScreen() {
       item={(item) => <Item item={item} />}
       empty={{
         icon: 'cloud-done-outline',
-        message: filter === 'all' ? 'Nothing to sync – sales and drafts appear here.' : `Nothing is ${filter}.`,
+        message:
+          filter === 'all'
+            ? 'Nothing to sync – sales and drafts appear here.'
+            : `Nothing is ${filter}.`,
       }}
     >
       <Summary />

@@ -31,5 +31,9 @@ export function describe(item: SyncItem): { title: string; amount?: number; crea
     return { title: `Cash ${direction}: ${reason}`, amount, createdAt };
   }
   const what = hasReceipt(item) || item.upload === 'none' ? 'sale' : `${item.state} sale`;
-  return { title: `${sentenceCase(what)} ${item.receiptNumber}`, amount: item.sale.total, createdAt };
+  return {
+    title: `${sentenceCase(what)} ${item.receiptNumber}`,
+    amount: item.sale.total,
+    createdAt,
+  };
 }
