@@ -39,6 +39,10 @@ async function recordsOf(office, shop) {
     '/captures': capture.id,
     '/employees': staff.driver,
     '/pay-runs': staff.draftRun,
+    '/pay-runs/import': await staged(
+      `/pay-runs/${staff.draftRun}/import`,
+      'employee,Earning: Pay\nS-001,1',
+    ),
     '/pay-runs/payslips': staff.payslip,
     '/documents': staff.contract,
     '/tasks': staff.task,

@@ -10,7 +10,7 @@ const KEPT_MS = 24 * 3_600_000;
 const oldest = (actor: Actor): string => toIso(actor.now() - KEPT_MS);
 
 /**
- * Holds an uploaded sheet between its preview and its import. A member has one at a time, which
+ * Holds an uploaded sheet between its preview and its import. A member has one for each target, which
  * nobody else can open; `Details` is whatever the page stored with it.
  */
 export function staging<Details>(target: string) {
@@ -25,7 +25,7 @@ export function staging<Details>(target: string) {
       transact(actor, async ({ db, membership: { id: membershipId } }) => {
         await db
           .deleteFrom('stagedImports')
-          .where((eb) => eb('membershipId', '=', membershipId).or('createdAt', '<=', oldest(actor)))
+          .where((eb) => eb.and({ membershipId, target }).or('createdAt', '<=', oldest(actor)))
           .execute();
         const id = actor.newId();
         const contents = { details: JSON.stringify(details), bytes: Buffer.from(bytes) };

@@ -92,6 +92,19 @@ test('bills and procurement requests reach the approvers, and a bill needs its a
   ]);
 });
 
+test('exports are offered by permission, and keep to the days asked for', async () => {
+  const office = await atWork();
+  const { number } = await invoicing(office).issued();
+  const page = await office.accountant.open('/exports');
+  expect(page.text).not.toContain('Download sales');
+  const download = (From, To) => page.press('Download invoices', { From, To });
+  expect((await download('2026-02-01', '')).document.body.textContent).toContain(number);
+  expect((await download('2026-02-02', '')).document.body.textContent).not.toContain(number);
+  expect((await download('2026-02-02', '2026-02-01')).errors).toHaveLength(1);
+  const sales = await office.manager.submit('/exports', 'Download sales');
+  expect(sales.document.body.textContent).toContain('tenders');
+});
+
 describe('staff', () => {
   test('employees are added and edited, and their leave is set', async () => {
     const { manager, staff, seenBy } = await atWork();
@@ -168,6 +181,19 @@ describe('staff', () => {
     expect(emptied.rows).toEqual([]);
     expect((await emptied.press('Delete', SURE)).rows).toEqual([
       ['March', '1', 'KES 1,000.00', 'Draft'],
+    ]);
+  });
+
+  test('a pay sheet is previewed and imported, unless it names someone unknown', async () => {
+    const { accountant } = await atWork();
+    const run = await accountant.submit('/pay-runs/new', 'Start pay run', { Period: 'March' });
+    const preview = async (who) =>
+      (await run.follow('Import')).press('Preview', {
+        Sheet: new File([`Employee;Earning: Basic;Deduction: Tax\n${who};900,50;100`], 'pay.csv'),
+      });
+    expect((await preview('S-999')).alert).toContain('1 problem');
+    expect((await (await preview('S-004')).press('Import payslips')).rows).toEqual([
+      ['Demo Driver', 'KES 900.50', 'KES 100.00', 'KES 800.50'],
     ]);
   });
 

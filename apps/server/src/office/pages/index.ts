@@ -2,8 +2,10 @@ import { businessPages } from './business';
 import { capturePages } from './captures';
 import { customerPages } from './customers';
 import { employeePages } from './employees';
+import { exportPages } from './exports';
 import { homePage } from './home';
 import { invoicePages } from './invoices';
+import { payRunImportPages } from './pay-run-import';
 import { payRunPages } from './pay-runs';
 import { payslipPages } from './payslips';
 import { peoplePages } from './people';
@@ -23,8 +25,10 @@ const pages = [
   invoicePages,
   capturePages,
   requestPages,
+  exportPages,
   employeePages,
   payRunPages,
+  payRunImportPages,
   payslipPages,
   workplacePages,
   businessPages,

@@ -1,4 +1,10 @@
-import { formatAmount, PAYROLL_READERS, payRunDetails, type PayRun } from '@companion/core';
+import {
+  formatAmount,
+  PAYROLL_READERS,
+  payRunDetails,
+  type PayRun,
+  type Payslip,
+} from '@companion/core';
 
 import { may } from '../../auth/actor';
 import { addPayRun, deletePayRun } from '../../payroll/drafts';
@@ -10,6 +16,18 @@ import { choice, text } from '../kit/inputs';
 import { facts, heading, note, pill } from '../kit/markup';
 import { listQuery, type Page, type Part, type Visit } from '../kit/page';
 import { pagedTable, searchBox } from '../kit/table';
+
+type Pay = Pick<Payslip, 'employeeName' | 'gross' | 'deducted' | 'net'>;
+
+export const payColumns = (money: (minor: number) => string) => ({
+  columns: {
+    Employee: (it: Pay) => it.employeeName,
+    Earnings: (it: Pay) => money(it.gross),
+    Deductions: (it: Pay) => money(it.deducted),
+    'Net pay': (it: Pay) => money(it.net),
+  },
+  figures: ['Earnings', 'Deductions', 'Net pay'],
+});
 
 function nextStep({ actor, here }: Visit, { id, status, payslipCount }: PayRun): Part {
   if (status === 'paid' || payslipCount === 0) return null;
@@ -116,13 +134,7 @@ export const payRunPages: Page[] = [
           heading('Payslips'),
           run.payslipCount > 10 && searchBox(query, 'Name, position or number'),
           pagedTable(query, await listRunPayslips(actor, id, listQuery(query)), {
-            columns: {
-              Employee: (it) => it.employeeName,
-              Earnings: (it) => money(it.gross),
-              Deductions: (it) => money(it.deducted),
-              'Net pay': (it) => money(it.net),
-            },
-            figures: ['Earnings', 'Deductions', 'Net pay'],
+            ...payColumns(money),
             open: (it) => `${up}/payslips/${it.id}`,
             empty: 'No payslips yet – add one, or import a sheet.',
           }),
