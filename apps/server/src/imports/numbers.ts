@@ -18,6 +18,8 @@ export type DecimalMark = keyof typeof DECIMAL_MARKS;
 
 /** `1.200` is twelve hundred in one country, and a little over one in another. */
 const TWO_WAYS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+/** `89.98999999999999`, as programs print the binary number nearest to 89.99. */
+const BINARY_NOISE = /^(?=.{17,20}$)\d+[.,]\d{6,}$/;
 const SHOWS_POINT = /\d\.\d{1,2}(?![\d.,])|\d,\d{3}[,.]\d/;
 const SHOWS_COMMA = /\d,\d{1,2}(?![\d.,])|\d\.\d{3}[.,]\d/;
 
@@ -74,7 +76,11 @@ export function numberReaders(
   /** A fourth decimal settles that the mark is a decimal one. */
   const settled =
     <Value>(parse: (text: string) => ReturnType<Reader<Value>>): Reader<Value> =>
-    (cell) => {
+    (given) => {
+      const cell =
+        typeof given === 'string' && BINARY_NOISE.test(given)
+          ? Number(given.replace(',', '.'))
+          : given;
       const text = textOf(cell);
       if (!TWO_WAYS.test(text)) return parse(text);
       const mark = text.charAt(text.length - 4);
