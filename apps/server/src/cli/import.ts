@@ -1,5 +1,4 @@
 import { createReadStream } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
 
 import { LIMITS, plural } from '@companion/core';
 import { Command, Option } from 'commander';
@@ -17,7 +16,7 @@ type Options = StorageOptions & ImportOptions & { business: string };
 /** Stops one byte past the limit, which is enough for the import to refuse the file. */
 async function readBounded(file: string): Promise<Buffer> {
   try {
-    return await buffer(createReadStream(file, { end: LIMITS.fileBytes }));
+    return Buffer.concat(await createReadStream(file, { end: LIMITS.fileBytes }).toArray());
   } catch (cause) {
     throw new Error(`Could not read ${file}: ${reasonOf(cause)}`, { cause });
   }

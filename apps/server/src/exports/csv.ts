@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { businessDay, field, type Page, type PageQuery } from '@companion/core';
 import { stringify } from 'csv-stringify/sync';
 import { z } from 'zod';
@@ -42,6 +44,8 @@ export function csvExport<Item>(
       const { items, nextCursor } = await load({ cursor, limit: ROWS_AT_ONCE });
       yield lines(items.map((item) => columns.map(([, cell]) => cell(item))));
       cursor = nextCursor ?? undefined;
+      // SQLite answers without yielding, so a fast download would keep every till waiting.
+      await setImmediate();
     } while (cursor);
   }
   const today = businessDay(actor.now(), actor.membership.tenant.timeZone);

@@ -31,7 +31,10 @@ test('products keep their codes and run no formula, and import back unchanged', 
   await importProducts(owner, Buffer.from(file.join('\n')));
   await (await startShift(world)).sell({ MILK: 5000 });
 
+  let othersServed = false;
+  setImmediate(() => (othersServed = true));
   const bytes = await bytesOf(exportProducts(owner));
+  expect(othersServed).toBe(true);
   expect(bytes.toString('hex', 0, 3)).toBe('efbbbf');
   const rows = await rowsOf(exportProducts(owner));
   expect(rows.find(({ sku }) => sku === '\t007')).toMatchObject({
