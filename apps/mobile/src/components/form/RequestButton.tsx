@@ -17,7 +17,7 @@ interface Props<E extends Endpoint> extends Omit<ButtonProps, 'onPress' | 'busy'
   route: E;
   input: InputOf<E>;
   /** Asked first, for what cannot be undone. */
-  confirm?: { title: string; message: string };
+  confirm?: { title: string; message: string; cancelLabel?: string };
   /** The brief message after success. */
   done?: string;
   onDone?: (answer: AnswerOf<E>) => void;

@@ -60,3 +60,14 @@ export function Fact({ label, children }: { label: string; children?: string | n
     </Row>
   );
 }
+
+/** Someone's own words on a card, under their label. An empty one is left out. */
+export function Passage({ label, children }: { label: string; children?: string | null }) {
+  if (!children) return null;
+  return (
+    <View style={{ gap: 2 }}>
+      <Hint>{label}</Hint>
+      <Text>{children}</Text>
+    </View>
+  );
+}
