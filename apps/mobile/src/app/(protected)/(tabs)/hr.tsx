@@ -1,0 +1,1 @@
+export { HrScreen as default } from '@/features/hr/HrScreen';

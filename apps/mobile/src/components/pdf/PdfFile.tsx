@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useRead } from '@/providers/reads';
+import { shareFile } from '@/services/sharing';
+
+import { Button } from '../Button';
+import { Waiting } from '../feedback/Loaded';
+import { Notice } from '../feedback/Notice';
+
+import type { documentsApi, payrollApi, payslipsApi } from '@companion/core';
+
+export type PdfRoute =
+  typeof documentsApi.file | typeof payslipsApi.pdf | typeof payrollApi.payslipPdf;
+
+/** A PDF from the server, filling the space that it is given. Only sharing writes it to disk. */
+export function PdfFile({ route, id, title }: { route: PdfRoute; id: string; title: string }) {
+  const read = useRead(route, { params: { id } });
+  const [problem, setProblem] = useState<string>();
+  const bytes = read.value;
+  if (!bytes) return <Waiting read={read} />;
+  const share = (): Promise<void> =>
+    shareFile({ name: `${title}.pdf`, type: 'application/pdf', bytes }).then(
+      () => setProblem(undefined),
+      () => setProblem('The PDF could not be shared. Try again.'),
+    );
+  return (
+    <View style={{ flex: 1, paddingTop: 8 }}>
+      <View style={{ gap: 8, paddingHorizontal: 16, paddingVertical: 8 }}>
+        <Notice>{problem}</Notice>
+        <Button look="outlined" icon="share-outline" label="Share PDF" onPress={share} />
+      </View>
+    </View>
+  );
+}

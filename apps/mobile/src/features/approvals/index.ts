@@ -1,0 +1,2 @@
+export { ApprovalQueue } from './ApprovalsScreen';
+export { Outcome, requestPill } from './Outcome';

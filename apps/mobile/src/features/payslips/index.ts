@@ -1,0 +1,1 @@
+export { PayslipFigures, PayslipPdf, PayTotals, payPill, Questions } from './Payslip';
