@@ -128,6 +128,8 @@ describe('every page of a business', () => {
       const lacking = [
         await as(await shop.join(userId, 'no-role', allElse)),
         await as(shop.staff.owner),
+        await as(shop.cashier),
+        await as(shop.warehouse),
       ];
 
       const requests = await requestsTo(owner, path);

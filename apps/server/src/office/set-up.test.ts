@@ -116,7 +116,7 @@ describe('the catalogue', () => {
     const added = await latest();
     expect(added).toMatchObject({ barcode: '0012', price: 12_050, taxRate: '0.16' });
     expect((await owner.open('/products?q=mint')).rows).toEqual([
-      ['Mint <i>tea', 'MINT', 'KES 120.50'],
+      ['Mint <i>tea', '', 'MINT', 'KES 120.50'],
     ]);
 
     const path = `/products/${added.id}`;

@@ -61,9 +61,7 @@ test('a capture shows which checks ran, gives its file only after them, and is r
   await scanDue(office.site);
 
   const page = await (await accountant.open('/captures')).follow('From Demo Storekeeper');
-  expect(page.text).toMatch(
-    /type and size Passed Antivirus scan Not run Picture re-encoded Passed/,
-  );
+  expect(page.text).toMatch(/type and size Passed Antivirus scan Not run Picture rebuilt Passed/);
   const file = await accountant.request(page.document.querySelector('img').getAttribute('src'));
   expect(file.headers.get('Content-Type')).toMatch(/^image\//);
 
@@ -143,11 +141,13 @@ describe('staff', () => {
     const adding = await run.follow('Add payslip');
     expect((await adding.press('Save payslip', pay('1001'))).errors).toHaveLength(1);
     const draft = await adding.press('Save payslip', pay('100'));
+    const path = run.path.replace(accountant.base, '');
+    const outdated = await manager.open(path);
     await (await draft.follow('Demo Employee')).press('Save payslip', { Amount: ['1200'] });
+    expect((await outdated.press('Approve pay run', SURE)).status).toBe(409);
     expect(draft.text).not.toContain('Approve pay run');
     expect(await seenBy(payslipsApi.list)).toEqual([]);
 
-    const path = run.path.replace(accountant.base, '');
     const approved = await manager.submit(path, 'Approve pay run', SURE);
     const [{ id, net }] = await seenBy(payslipsApi.list);
     expect(net).toBe(110_000);

@@ -10,17 +10,21 @@ import { may, type Actor } from '../../auth/actor';
 export const mayOpen = (actor: Actor, { needs }: Pick<Page, 'needs'>): boolean =>
   needs.length === 0 || may(actor, ...needs);
 
+/** One section of the menu, as this member sees it. */
+export const entriesOf = (actor: Actor, pages: Page[], section: string) =>
+  pages.flatMap(({ nav, path, needs }) =>
+    nav?.section === section && mayOpen(actor, { needs })
+      ? { path, label: nav.label, detail: nav.about, href: baseOf(actor.membership.id) + path }
+      : [],
+  );
+
 /** The business's name and the pages that this member may open: a sidebar, or on a phone a menu. */
 export function navigation(actor: Actor, pages: Page[], current?: Page): Markup {
   const { id, tenant, role } = actor.membership;
   const item = ({ label, href }: Link, isCurrent = false): Markup =>
     html`<a href="${href}" aria-current="${isCurrent ? 'page' : 'false'}">${label}</a>`;
   const section = (name: string): Markup | false => {
-    const items = pages.flatMap((page) =>
-      page.nav?.section === name && mayOpen(actor, page)
-        ? item({ label: page.nav.label, href: baseOf(id) + page.path }, page === current)
-        : [],
-    );
+    const items = entriesOf(actor, pages, name).map((it) => item(it, it.path === current?.path));
     return (
       items.length > 0 &&
       html`<p>${name}</p>

@@ -44,7 +44,7 @@ small { display: block; color: var(--quiet); font-size: 0.875rem; font-weight: 4
 .shell nav [aria-current=page] { font-weight: 600; }
 .sidebar { display: none; }
 .title { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 0.5rem 1rem; }
-.actions { display: flex; flex-wrap: wrap; gap: 0.5rem; }
+.actions { display: flex; flex-wrap: wrap; gap: 0.375rem; }
 .actions:not(:has(*)) { display: none; }
 .back { justify-self: start; margin: -0.5rem 0 -1rem; padding: 0.625rem 0.5rem 0.625rem 0; text-decoration: none; }
 .back::before { content: '‹ ' / ''; }
@@ -60,6 +60,7 @@ small { display: block; color: var(--quiet); font-size: 0.875rem; font-weight: 4
 const PIECES = `
 .card { padding: 1rem; border: 1px solid var(--border); border-radius: 1rem; background: var(--card); }
 img.card { max-width: 100%; max-height: 70vh; padding: 0; }
+main > .button { justify-self: start; }
 .note { color: var(--secondary); white-space: pre-line; }
 .empty { padding: 2rem 1rem; color: var(--quiet); text-align: center; }
 .banner { padding: 0.75rem 1rem; border: 1px solid; border-radius: 0.75rem; white-space: pre-line; }
@@ -76,6 +77,8 @@ img.card { max-width: 100%; max-height: 70vh; padding: 0; }
 }
 .button.filled { background: var(--action); color: var(--on-action); }
 .button.danger { border-color: var(--bad); color: var(--bad); }
+.title .button, .search .button, summary .button { padding-inline: 0.625rem; font-size: 0.875rem; }
+.title .button { flex: auto; }
 .button:active { opacity: 0.75; }
 .facts, .menu, .table { padding: 0; overflow: hidden; }
 .facts div, .menu a { display: flex; justify-content: space-between; gap: 1rem; padding: 0.75rem 1rem; }
@@ -107,7 +110,9 @@ td { color: var(--secondary); }
 @media (max-width: 599px) {
   thead, td:empty { display: none; }
   tbody tr { display: flex; flex-wrap: wrap; gap: 0.125rem 1rem; padding: 0.75rem 1rem; }
-  tbody th { width: 100%; padding: 0; }
+  tbody tr::before { content: ''; width: 100%; }
+  tbody th { order: -2; flex: 1; padding: 0; }
+  td:has(.pill) { order: -1; }
   td { padding: 0; color: var(--text); font-size: 0.875rem; }
   td:not(:has(.pill))::before { content: attr(data-label) ' '; color: var(--quiet); }
 }`;
@@ -123,6 +128,12 @@ input, select, textarea {
   display: block; width: 100%; min-height: 3rem; padding: 0.6875rem 0.75rem; border: 1px solid var(--outline); border-radius: 0.75rem;
   background: var(--card); color: inherit; font: inherit;
 }
+input { text-overflow: ellipsis; }
+select {
+  appearance: none; padding-right: 2.5rem; text-overflow: ellipsis;
+  background: var(--card) no-repeat right 0.875rem center url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' width='14' height='8'%3E%3Cpath d='m1 1 6 6 6-6' fill='none' stroke='%237C8BA1' stroke-width='2'/%3E%3C/svg%3E");
+}
+::file-selector-button { margin-right: 0.75rem; padding: 0; border: 0; background: none; color: var(--action); font: inherit; font-weight: 600; }
 ::placeholder { color: var(--quiet); }
 [aria-invalid=true] { border-color: var(--bad); box-shadow: 0 0 0 1px var(--bad); }
 .hint, .error { margin-top: 0.25rem; color: var(--quiet); font-size: 0.875rem; white-space: pre-line; }
@@ -131,11 +142,14 @@ input, select, textarea {
 .check { display: flex; align-items: center; gap: 0.75rem; min-height: 2.75rem; padding: 0; font-size: 1rem; font-weight: 400; cursor: pointer; }
 .check input { flex: none; width: 1.5rem; height: 1.5rem; min-height: 0; margin: 0; accent-color: var(--action); }
 .check + p { margin: -0.375rem 0 0 2.25rem; }
-.checks { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 15rem), 1fr)); column-gap: 1rem; }
+.checks { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 13rem), 1fr)); column-gap: 1rem; }
 .folded { border-top: 1px solid var(--border); }
 .folded summary { padding: 0.75rem 0; margin-bottom: -0.75rem; color: var(--action); font-weight: 600; cursor: pointer; }
 .folded[open] summary { margin-bottom: 0; }
-.row { display: grid; grid-template-columns: 1fr 1fr; gap: 0.5rem; margin-top: 0.5rem; }
+.row { display: grid; grid-template-columns: 3fr 2fr; gap: 0.5rem; margin-top: 0.5rem; }
+.row input { padding-inline: 0.5rem; }
+.row label { font-size: 0.75rem; white-space: nowrap; }
+.row + .row label { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); }
 @media (min-width: 600px) {
   .inside form.card { padding: 1.5rem; }
   .inside form.card > * { max-width: 36rem; }

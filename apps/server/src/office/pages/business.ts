@@ -4,6 +4,7 @@ import { data as currencies } from 'currency-codes';
 import { addBusiness, editBusiness, isCurrencyFixed } from '../../business/settings';
 import { form } from '../kit/form';
 import { checkbox, checkboxes, choice, paragraph, text } from '../kit/inputs';
+import { button } from '../kit/markup';
 import { baseOf, type Page } from '../kit/page';
 
 const CURRENCIES = currencies.map(({ code, currency }) => ({
@@ -80,8 +81,10 @@ export const businessPages: Page[] = [
       });
       return {
         title: 'Business',
-        actions: [{ label: 'Add a business', href: `${base}/business/new` }],
-        parts: [settings],
+        parts: [
+          settings,
+          button({ label: 'Add another business', href: `${base}/business/new` }, 'outlined'),
+        ],
       };
     },
   },

@@ -27,7 +27,7 @@ function checksOf({ checks, type }: Capture): Markup {
   return facts({
     'True file type and size': result('file'),
     'Antivirus scan': result('antivirus'),
-    'Picture re-encoded': type !== 'application/pdf' && result('image'),
+    'Picture rebuilt': type !== 'application/pdf' && result('image'),
   });
 }
 

@@ -1,9 +1,8 @@
 import { may, type Actor } from '../../auth/actor';
 import { progressOf } from '../../business/settings';
-import { mayOpen } from '../kit/layout';
+import { entriesOf } from '../kit/layout';
 import { heading, menu, note, type Markup } from '../kit/markup';
-
-import type { Page } from '../kit/page';
+import { SECTIONS, type Page } from '../kit/page';
 
 async function checklist(actor: Actor, base: string): Promise<Markup[]> {
   if (!may(actor, 'business.setup') || !may(actor, 'pos.sell')) return [];
@@ -45,20 +44,17 @@ export const homePage = (pages: Page[]): Page => ({
   path: '',
   needs: [],
   async view({ actor, base }) {
-    const places = pages.flatMap(({ nav, path, ...page }) =>
-      nav && mayOpen(actor, page) ? { label: nav.label, detail: nav.about, href: base + path } : [],
-    );
-    const app = {
-      label: 'Open the app',
-      detail: 'Selling, stock, invoices and approvals',
-      href: '/',
-    };
+    const sections = SECTIONS.flatMap((section) => {
+      const rows = entriesOf(actor, pages, section);
+      return rows.length > 0 ? [heading(section), menu(rows)] : [];
+    });
     return {
       title: actor.membership.tenant.name,
+      actions: [{ label: 'Open the app', href: '/' }],
       parts: [
         ...(await checklist(actor, base)),
-        places.length > 0 ? heading('In the office') : note('Your work is all in the app.'),
-        menu([...places, app]),
+        ...sections,
+        sections.length === 0 && note('Your work is all in the app.'),
       ],
     };
   },

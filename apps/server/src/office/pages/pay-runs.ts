@@ -29,7 +29,7 @@ export const payColumns = (money: (minor: number) => string) => ({
   figures: ['Earnings', 'Deductions', 'Net pay'],
 });
 
-function nextStep({ actor, here }: Visit, { id, status, payslipCount }: PayRun): Part {
+function nextStep({ actor, here }: Visit, { id, status, payslipCount, gross, net }: PayRun): Part {
   if (status === 'paid' || payslipCount === 0) return null;
   if (!may(actor, 'approve.payroll'))
     return (
@@ -37,7 +37,8 @@ function nextStep({ actor, here }: Visit, { id, status, payslipCount }: PayRun):
     );
   return status === 'draft'
     ? confirmed({
-        name: 'approve',
+        // Named for the totals shown, so a run that has changed since is not approved unseen.
+        name: `approve-${payslipCount}-${gross}-${net}`,
         title: 'Approve and publish',
         about: 'Each employee then sees their payslip, and the run can no longer be changed.',
         button: 'Approve pay run',

@@ -59,7 +59,10 @@ const accessFields = async (actor: Actor, userId?: string) => ({
       'No',
     ),
   ),
-  grants: folded('Extra permissions', checkboxes('Beyond the role', EXTRAS)),
+  grants: folded(
+    'Extra permissions',
+    checkboxes('Beyond the role', EXTRAS, 'Work on invoices also needs View invoices.'),
+  ),
   locationIds: folded(
     'Limit to locations',
     checkboxes(

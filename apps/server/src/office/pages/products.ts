@@ -21,6 +21,7 @@ import { found, invalid, validated } from '../../refusal';
 import { optional, rows } from '../kit/field';
 import { archiving, form, type Form, type Outcome } from '../kit/form';
 import { amount, choice, percent, quantity, text, worded } from '../kit/inputs';
+import { pill } from '../kit/markup';
 import { listQuery, pagesFor, type Page, type Visit } from '../kit/page';
 import { pagedTable, searchBox, statusFilter } from '../kit/table';
 
@@ -126,7 +127,8 @@ export const productPages: Page[] = pagesFor(
             filter,
             pagedTable(query, await listProducts(actor, { ...listQuery(query), archived }), {
               columns: {
-                Name: (it) => (it.kind === 'combo' ? `${it.name} (combo)` : it.name),
+                Name: (it) => it.name,
+                Kind: (it) => it.kind === 'combo' && pill('combo'),
                 SKU: (it) => it.sku,
                 Price: (it) => formatAmount(it.price, actor.membership.tenant),
               },
