@@ -94,6 +94,7 @@ export class Catalogue {
   private epoch = '';
   private pages: Page[] = [];
   private readonly parsed = new Map<string, Product | undefined>();
+  private readonly known = new Map<string, Product | undefined>();
   private refreshing: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly ports: Pick<Ports, 'pages' | 'api'>) {}
@@ -120,7 +121,8 @@ export class Catalogue {
   }
 
   byId(id: string): Product | undefined {
-    return this.find(1, [`\t${id}\t`], 1)[0];
+    if (!this.known.has(id)) this.known.set(id, this.find(1, [`\t${id}\t`], 1)[0]);
+    return this.known.get(id);
   }
 
   /** By SKU or barcode exactly, then as a GTIN. `type` is the symbology, where a camera names it. */
@@ -197,5 +199,6 @@ export class Catalogue {
       ['position', JSON.stringify({ v: 1, revision, epoch, pages: pages.length })],
     ]);
     Object.assign(this, { pages, revision, epoch });
+    this.known.clear();
   }
 }

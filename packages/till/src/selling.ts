@@ -53,9 +53,9 @@ export class Selling {
   }
 
   /** `last` joins the tenders that the cart already holds. A credit sale names its customer. */
-  pay(last: Tender, customer?: Pick<Customer, 'id' | 'name'>): Promise<Checkout> {
+  pay(last?: Tender, customer?: Pick<Customer, 'id' | 'name'>): Promise<Checkout> {
     return this.parts.turn.take(async () => {
-      const rung = this.ring([...this.parts.cart.tenders, last], customer);
+      const rung = this.ring(this.parts.cart.tenders.concat(last ?? []), customer);
       if (!rung.ok) return rung;
       const record = rung.value;
       if (!this.sync.online) {

@@ -29,6 +29,8 @@ const WORDING = {
     'Close it and prepare a new one.',
   ],
   sale_waiting: ['A sale is waiting for the server.', 'Finish or cancel it first.'],
+  still_no_answer: ['The server has still not answered.', 'Check the connection, or cancel the sale.'],
+  scan_while_paying: ['That scan was not added.', 'Go back to the products to scan more.'],
   cancelled: ['This sale was cancelled on the device.', ''],
   id_reused: ['Another record already has this id, and it stands.', ''],
   malformed: ['The server could not read this record.', ''],
@@ -41,6 +43,7 @@ const WORDING = {
 export type Refusal =
   | { code: keyof typeof WORDING }
   | { code: 'blocked_item'; name: string }
+  | { code: 'unknown_code'; scanned: string }
   | { code: 'sale_limit'; limit: number }
   | { code: 'offline_total'; left: number }
   | { code: 'allocation'; name: string; left: string }
@@ -60,6 +63,8 @@ function wording(refusal: Refusal, show?: ShowAmount): readonly [string, string]
   switch (refusal.code) {
     case 'blocked_item':
       return [`${refusal.name} cannot be sold offline.`, 'Reconnect to sell it.'];
+    case 'unknown_code':
+      return [`No product has the code ${refusal.scanned}.`, 'Search for it by name.'];
     case 'sale_limit':
       return [
         `The sale is over the offline limit for one sale${figure(refusal.limit, '')}.`,

@@ -1,0 +1,2 @@
+export { SlipActions } from './SlipActions';
+export { SlipView, type MakeSlip } from './SlipView';

@@ -1,0 +1,2 @@
+export { PrepareShift } from './PrepareShift';
+export { usePayingShifts } from './use-paying-shifts';
