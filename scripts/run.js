@@ -36,6 +36,12 @@ const TASKS = {
     build();
     handOver('--import', 'tsx', 'bench/index.ts');
   },
+  screenshots() {
+    build();
+    run('node scripts/chromium.js');
+    handOver('--import', 'tsx', 'tests/screenshots.ts');
+  },
+  simulate: () => handOver('--import', 'tsx', 'tests/simulation/main.ts'),
   test() {
     run('eslint --max-warnings 0 .');
     run('prettier --check --log-level warn .');

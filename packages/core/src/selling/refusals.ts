@@ -29,7 +29,10 @@ const WORDING = {
     'Close it and prepare a new one.',
   ],
   sale_waiting: ['A sale is waiting for the server.', 'Finish or cancel it first.'],
-  still_no_answer: ['The server has still not answered.', 'Check the connection, or cancel the sale.'],
+  still_no_answer: [
+    'The server has still not answered.',
+    'Check the connection, or cancel the sale.',
+  ],
   scan_while_paying: ['That scan was not added.', 'Go back to the products to scan more.'],
   cancelled: ['This sale was cancelled on the device.', ''],
   id_reused: ['Another record already has this id, and it stands.', ''],

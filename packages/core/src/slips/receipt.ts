@@ -38,7 +38,9 @@ function taxRows(lines: SaleLine[], show: ShowFigure): SlipRow[] {
 
 function tenderRows({ method, amount, reference }: Tender, show: ShowFigure): SlipRow[] {
   const paid = line(method === 'credit' ? 'On credit' : sentenceCase(method), show(amount));
-  return method === 'mobile_money' ? [paid, detail(`${reference} (recorded, not verified)`)] : [paid];
+  return method === 'mobile_money'
+    ? [paid, detail(`${reference} (recorded, not verified)`)]
+    : [paid];
 }
 
 export function receiptSlip(

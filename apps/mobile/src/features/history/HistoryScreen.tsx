@@ -25,7 +25,11 @@ function DeviceSales({ q, children }: Props) {
       listing={usePages(['history', q], (cursor) => till.history(q, cursor))}
       empty={emptyFor(q, 'No sales on this device in the last 30 days – make one on the POS tab.')}
       item={(record) => (
-        <SaleCard sale={record.sale} receiptNumber={record.receiptNumber} status={recordStatus(record)} />
+        <SaleCard
+          sale={record.sale}
+          receiptNumber={record.receiptNumber}
+          status={recordStatus(record)}
+        />
       )}
     >
       {children}
@@ -39,7 +43,9 @@ function ServerSales({ q, children }: Props) {
       title="Sale history"
       listing={useList(salesApi.list, { query: { q } })}
       empty={emptyFor(q, 'No sales yet – make one on the POS tab.')}
-      item={(sale) => <SaleCard sale={sale} receiptNumber={sale.receiptNumber} status={saleStatus(sale)} />}
+      item={(sale) => (
+        <SaleCard sale={sale} receiptNumber={sale.receiptNumber} status={saleStatus(sale)} />
+      )}
     >
       {children}
     </List>

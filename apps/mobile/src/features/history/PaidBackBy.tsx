@@ -5,7 +5,10 @@ import { z } from 'zod';
 import { ChoiceField, Field } from '@/components/form/Field';
 
 export const paidBackBy = z
-  .object({ ...refundRequest.pick({ shiftId: true, method: true }).shape, reference: z.string().trim().max(64) })
+  .object({
+    ...refundRequest.pick({ shiftId: true, method: true }).shape,
+    reference: z.string().trim().max(64),
+  })
   .refine(({ method, reference }) => method === 'cash' || reference, {
     path: ['reference'],
     message: describeRefusal({ code: 'reference_required' }),
@@ -25,7 +28,11 @@ interface Props<Values extends z.input<typeof paidBackBy>, Output> {
   names: Record<keyof z.input<typeof paidBackBy>, Path<Values>>;
 }
 
-export const PAID_BACK_FIELDS = { shiftId: 'shiftId', method: 'method', reference: 'reference' } as const;
+export const PAID_BACK_FIELDS = {
+  shiftId: 'shiftId',
+  method: 'method',
+  reference: 'reference',
+} as const;
 
 /** How money goes back to a customer, and from whose drawer. */
 export function PaidBackBy<Values extends z.input<typeof paidBackBy>, Output>({
@@ -36,7 +43,12 @@ export function PaidBackBy<Values extends z.input<typeof paidBackBy>, Output>({
   const method = useWatch({ control, name: names.method });
   return (
     <>
-      <ChoiceField control={control} name={names.method} label="Paid back by" options={['cash', 'mobile_money']} />
+      <ChoiceField
+        control={control}
+        name={names.method}
+        label="Paid back by"
+        options={['cash', 'mobile_money']}
+      />
       {method !== 'cash' && <Field control={control} name={names.reference} label="Reference" />}
       <ChoiceField
         control={control}

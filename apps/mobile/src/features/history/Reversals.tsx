@@ -65,7 +65,9 @@ export function Reversals({ sale }: { sale?: Sale }) {
       <Button
         look="danger"
         label="Void"
-        reason={obstacle('Voiding', mayVoid) || (!!sale?.paybacks.length && 'It is partly refunded.')}
+        reason={
+          obstacle('Voiding', mayVoid) || (!!sale?.paybacks.length && 'It is partly refunded.')
+        }
         onPress={() => setSheet('void')}
       />
       {sale && sheet === 'refund' && <RefundSheet sale={sale} shifts={shifts} onClose={close} />}

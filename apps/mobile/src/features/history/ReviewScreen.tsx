@@ -19,14 +19,21 @@ function ReviewList() {
     <List
       title="Sales to review"
       listing={useList(salesApi.list, { query: { review } })}
-      local={strays.map((record) => <Stray key={record.id} record={record} />)}
+      local={strays.map((record) => (
+        <Stray key={record.id} record={record} />
+      ))}
       empty={{
         icon: 'flag-outline',
-        message: review === 'waiting' ? 'Nothing to review. Rejected and flagged sales appear here.' : 'Nothing has been reviewed yet.',
+        message:
+          review === 'waiting'
+            ? 'Nothing to review. Rejected and flagged sales appear here.'
+            : 'Nothing has been reviewed yet.',
       }}
       item={(sale) => (
         <SaleCard sale={sale} receiptNumber={sale.receiptNumber} status={saleStatus(sale)}>
-          <Hint>{sale.reason?.message ?? sale.flags.map((flag) => FLAG_MESSAGES[flag]).join(' ')}</Hint>
+          <Hint>
+            {sale.reason?.message ?? sale.flags.map((flag) => FLAG_MESSAGES[flag]).join(' ')}
+          </Hint>
         </SaleCard>
       )}
     >

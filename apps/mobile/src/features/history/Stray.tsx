@@ -25,7 +25,9 @@ export function Stray({ record }: { record: StrayRecord }) {
       status={{ tone: resolution ? 'quiet' : 'bad', label: 'Not placed' }}
     >
       <Resolved resolution={resolution} />
-      {!resolution && <Button compact look="outlined" label="Review" onPress={() => setOpen(true)} />}
+      {!resolution && (
+        <Button compact look="outlined" label="Review" onPress={() => setOpen(true)} />
+      )}
       {open && (
         <RequestSheet
           title="A record that could not be placed"
@@ -46,7 +48,9 @@ export function Stray({ record }: { record: StrayRecord }) {
               </Text>
               <Field control={control} name="note" label="What was done about it" multiline />
               <Card>
-                <Hint selectable>{masked ? 'Show amounts to read it.' : contents.slice(0, 5000)}</Hint>
+                <Hint selectable>
+                  {masked ? 'Show amounts to read it.' : contents.slice(0, 5000)}
+                </Hint>
               </Card>
             </>
           )}

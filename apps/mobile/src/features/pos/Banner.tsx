@@ -27,12 +27,18 @@ function describe(
   if (blocked?.code === 'offline_disabled')
     return { tone: 'good', text: 'Online · this register sells online only' };
   if (blocked?.code === 'offline_window')
-    return { tone: 'waiting', text: 'Online · the offline window has ended. A new shift renews it.' };
+    return {
+      tone: 'waiting',
+      text: 'Online · the offline window has ended. A new shift renews it.',
+    };
   if (blocked) return { tone: 'waiting', text: `Online · ${ruleBroken(blocked)}` };
 
   const left = timeLeft(msLeft) + (amountLeft === null ? '' : ` and ${money(amountLeft)}`);
   if (online)
-    return { tone: runningOut ? 'waiting' : 'good', text: `Online · ${runningOut ? 'only ' : ''}${left} left offline` };
+    return {
+      tone: runningOut ? 'waiting' : 'good',
+      text: `Online · ${runningOut ? 'only ' : ''}${left} left offline`,
+    };
   return runningOut
     ? { tone: 'bad', text: `Offline · only ${left} left. Reconnect soon.` }
     : { tone: 'waiting', text: `Offline · ${left} left` };
@@ -69,7 +75,11 @@ export function Banner() {
         backgroundColor: fill,
       })}
     >
-      <Icon name={online ? 'cloud-done-outline' : 'cloud-offline-outline'} size={18} colour={tone} />
+      <Icon
+        name={online ? 'cloud-done-outline' : 'cloud-offline-outline'}
+        size={18}
+        colour={tone}
+      />
       <Text size="small" colour={tone} style={{ flex: 1 }}>
         {text}
       </Text>

@@ -1,4 +1,11 @@
-import { discountTotal, lineTax, lineTotal, saleTotal, sumOf, type SaleLine } from '@companion/core';
+import {
+  discountTotal,
+  lineTax,
+  lineTotal,
+  saleTotal,
+  sumOf,
+  type SaleLine,
+} from '@companion/core';
 import { useState, type ComponentType } from 'react';
 import { Pressable, View, type FlatListProps } from 'react-native';
 
@@ -73,7 +80,12 @@ function ClearButton() {
 
 interface Props {
   /** A sheet scrolls with a list of its own. */
-  List: ComponentType<Pick<FlatListProps<SaleLine>, 'data' | 'renderItem' | 'ListEmptyComponent' | 'ItemSeparatorComponent'>>;
+  List: ComponentType<
+    Pick<
+      FlatListProps<SaleLine>,
+      'data' | 'renderItem' | 'ListEmptyComponent' | 'ItemSeparatorComponent'
+    >
+  >;
   /** Absent while Pay is already open. */
   pay?: () => void;
   close?: () => void;

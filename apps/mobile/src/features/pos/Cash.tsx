@@ -101,7 +101,11 @@ export function Cash({ due, busy, take }: Props) {
       />
       <Button
         look={text ? 'filled' : 'outlined'}
-        label={typed.ok && typed.value > due ? `Take cash, change ${money(typed.value - due)}` : 'Take cash'}
+        label={
+          typed.ok && typed.value > due
+            ? `Take cash, change ${money(typed.value - due)}`
+            : 'Take cash'
+        }
         disabled={busy}
         onPress={takeTyped}
       />

@@ -90,7 +90,9 @@ export function Payment({ back, openCart }: { back: () => void; openCart?: () =>
             {method === 'cash' && (
               <Cash due={due} busy={busy} take={(amount) => pay({ method, amount })} />
             )}
-            {method === 'mobile_money' && <MobileMoney key={due} due={due} busy={busy} take={note} />}
+            {method === 'mobile_money' && (
+              <MobileMoney key={due} due={due} busy={busy} take={note} />
+            )}
             {method === 'credit' && (
               <Credit busy={busy} take={(customer) => pay({ method, amount: due }, customer)} />
             )}

@@ -41,7 +41,9 @@ function Tile({ item }: { item: Product }) {
   const [price, qty] = [money(item.price), milli > 0 && fromMilli(milli)];
   return (
     <Card
-      aria-label={[`Add ${item.name}`, price, qty && `${qty} in the cart`, note].filter(Boolean).join(', ')}
+      aria-label={[`Add ${item.name}`, price, qty && `${qty} in the cart`, note]
+        .filter(Boolean)
+        .join(', ')}
       selected={milli > 0}
       onPress={() => report(ringing.add(item))}
       style={{ margin: 4, padding: 12, minHeight: 100, flex: 1, gap: 4 }}
@@ -117,7 +119,9 @@ export function Products() {
         ListEmptyComponent={
           <Empty
             icon="search-outline"
-            message={query ? 'No product matches that.' : 'No products yet – add them on the website.'}
+            message={
+              query ? 'No product matches that.' : 'No products yet – add them on the website.'
+            }
           />
         }
       />

@@ -17,7 +17,12 @@ export function Receipt({ record }: { record: SaleRecord }) {
   return (
     <Page
       title="Change due"
-      aside={<Pill tone="good" label={record.state === 'synced' ? 'Sale synced' : 'Saved on this device'} />}
+      aside={
+        <Pill
+          tone="good"
+          label={record.state === 'synced' ? 'Sale synced' : 'Saved on this device'}
+        />
+      }
     >
       <Amount size="figure" value={record.sale.change} style={{ marginTop: -12 }} />
       <Button label="New sale" onPress={() => till.selling.dismissReceipt()} />

@@ -42,7 +42,12 @@ export function Unconfirmed() {
       </Text>
       <Notice>{refusal && describeRefusal(refusal, money)}</Notice>
       <Button label="Finish" busy={busy} onPress={() => settle('finish')} />
-      <Button look="danger" label="Cancel the sale" disabled={busy} onPress={() => settle('cancel')} />
+      <Button
+        look="danger"
+        label="Cancel the sale"
+        disabled={busy}
+        onPress={() => settle('cancel')}
+      />
     </Page>
   );
 }

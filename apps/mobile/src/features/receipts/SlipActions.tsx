@@ -51,7 +51,14 @@ export function SlipActions({ make, openDrawer, onPrinted }: Props) {
   return (
     <>
       <Row wrap>
-        <Button grow look="outlined" icon="print-outline" label="Print" busy={printing} onPress={print} />
+        <Button
+          grow
+          look="outlined"
+          icon="print-outline"
+          label="Print"
+          busy={printing}
+          onPress={print}
+        />
         <Button
           grow
           look="outlined"

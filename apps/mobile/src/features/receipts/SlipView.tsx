@@ -15,7 +15,9 @@ export type MakeSlip = (show: ShowFigure) => Slip;
 function SlipLine({ row, reveal }: { row: SlipRow; reveal?: () => void }) {
   const { fieldBorder } = useColours();
   if (row.kind === 'rule')
-    return <View style={{ height: 1, marginVertical: 6, opacity: 0.5, backgroundColor: fieldBorder }} />;
+    return (
+      <View style={{ height: 1, marginVertical: 6, opacity: 0.5, backgroundColor: fieldBorder }} />
+    );
   const size = row.strong ? 'strong' : 'small';
   if (row.kind === 'centre' || !row.figure) {
     const indented = row.kind === 'line' && row.detail;

@@ -49,7 +49,9 @@ function RegisterChoice({ register, chosen, choose }: ChoiceProps) {
         <Pill {...(liveShift ? { tone: 'waiting', label: 'In use' } : free)} />
       </Row>
       <Hint>
-        {offline && limits.length > 0 ? `${locationName}. Offline: ${limits.join(', ')}.` : locationName}
+        {offline && limits.length > 0
+          ? `${locationName}. Offline: ${limits.join(', ')}.`
+          : locationName}
       </Hint>
     </Card>
   );
@@ -89,7 +91,9 @@ export function PrepareShift() {
       <Page title="Preparing the shift">
         {share === undefined ? (
           <>
-            <Text colour="secondary">Preparation was interrupted. It goes on from where it stopped.</Text>
+            <Text colour="secondary">
+              Preparation was interrupted. It goes on from where it stopped.
+            </Text>
             <Notice>{problem}</Notice>
             <Button label="Resume" onPress={() => prepare(begun)} />
           </>
@@ -101,12 +105,17 @@ export function PrepareShift() {
   }
   return (
     <Page title="Prepare a shift" refresh={registers.refresh}>
-      <Hint>Preparing needs a connection. A register that sells offline can then do so for 12 hours.</Hint>
+      <Hint>
+        Preparing needs a connection. A register that sells offline can then do so for 12 hours.
+      </Hint>
       {restoreOffer}
       <Loaded read={registers}>
         {({ items }) =>
           items.length === 0 ? (
-            <Empty icon="calculator-outline" message="No registers yet – the owner adds them on the website." />
+            <Empty
+              icon="calculator-outline"
+              message="No registers yet – the owner adds them on the website."
+            />
           ) : (
             <View role="radiogroup" aria-label="Register" style={{ gap: 8 }}>
               {items.map((register) => (

@@ -14,19 +14,31 @@ export function References({ references }: Pick<ShiftReport, 'references'>) {
   const money = useMoney();
   const [ticked, setTicked] = useState<number[]>([]);
   const toggle = (index: number): void =>
-    setTicked(ticked.includes(index) ? ticked.filter((other) => other !== index) : [...ticked, index]);
+    setTicked(
+      ticked.includes(index) ? ticked.filter((other) => other !== index) : [...ticked, index],
+    );
   return (
-    <Group title={`Mobile money, recorded, not verified: ${ticked.length} of ${references.length} ticked`}>
+    <Group
+      title={`Mobile money, recorded, not verified: ${ticked.length} of ${references.length} ticked`}
+    >
       {references.map(({ reference, receiptNumber, amount, repeated }, index) => (
         <Pressable
           key={index}
           role="checkbox"
           aria-checked={ticked.includes(index)}
           onPress={() => toggle(index)}
-          style={({ pressed }) => ({ paddingHorizontal: 16, paddingVertical: 8, opacity: pressed ? 0.6 : 1 })}
+          style={({ pressed }) => ({
+            paddingHorizontal: 16,
+            paddingVertical: 8,
+            opacity: pressed ? 0.6 : 1,
+          })}
         >
           <Row>
-            <Icon name={ticked.includes(index) ? 'checkbox' : 'square-outline'} size={24} colour="action" />
+            <Icon
+              name={ticked.includes(index) ? 'checkbox' : 'square-outline'}
+              size={24}
+              colour="action"
+            />
             <View style={{ flex: 1 }}>
               <Text>{reference}</Text>
               <Hint colour={repeated ? 'bad' : 'quiet'}>

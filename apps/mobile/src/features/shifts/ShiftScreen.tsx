@@ -28,11 +28,15 @@ function Terms({ terms }: { terms: Shift }) {
       {terms.offlineAllowed && !stopped ? (
         <>
           <Fact label="Sells offline until">{formatMoment(terms.offlineExpiresAt, timeZone)}</Fact>
-          <Fact label="Largest offline sale">{maxSaleAmount === null ? null : money(maxSaleAmount)}</Fact>
+          <Fact label="Largest offline sale">
+            {maxSaleAmount === null ? null : money(maxSaleAmount)}
+          </Fact>
           <Fact label="Offline total left">
             {maxOfflineTotal === null ? null : money(Math.max(0, maxOfflineTotal - used))}
           </Fact>
-          <Fact label="Offline stock">{terms.allocationsRequired ? 'Only what is allocated' : null}</Fact>
+          <Fact label="Offline stock">
+            {terms.allocationsRequired ? 'Only what is allocated' : null}
+          </Fact>
         </>
       ) : (
         <Fact label="Offline selling">Switched off</Fact>

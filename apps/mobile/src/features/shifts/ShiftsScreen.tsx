@@ -26,7 +26,9 @@ function Registers() {
             subtitle={live ? describe(live) : 'No live shift'}
             onPress={live ? () => choose(live.id) : undefined}
           >
-            {!!live?.unsyncedCount && <Pill tone="waiting" label={`${live.unsyncedCount} unsynced`} />}
+            {!!live?.unsyncedCount && (
+              <Pill tone="waiting" label={`${live.unsyncedCount} unsynced`} />
+            )}
           </GroupRow>
         ))}
       </Group>

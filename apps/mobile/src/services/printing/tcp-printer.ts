@@ -35,7 +35,9 @@ function send(connect: Connect, { host, port }: PrinterSettings, job: Uint8Array
       const offline = status instanceof Uint8Array && (status[0] ?? 0) & OFFLINE_BIT;
       finish(offline ? 'The printer is not ready. Check its paper and cover.' : undefined);
     });
-    socket.on('error', () => finish("Can't reach the printer. Check that it is on and on this network."));
+    socket.on('error', () =>
+      finish("Can't reach the printer. Check that it is on and on this network."),
+    );
     socket.on('close', () => finish('The printer hung up before it confirmed the job.'));
   });
 }
