@@ -70,7 +70,11 @@ async function bind(server: Server, { host, port }: ServerOptions): Promise<stri
 
 async function drain(server: Server): Promise<void> {
   const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS);
+  // `close` spares connections that are busy, and would let them carry new requests until cut off.
+  server.prependListener('request', (_, response) => response.setHeader('Connection', 'close'));
+  const sweep = setInterval(() => server.closeIdleConnections(), 100);
   await once(server.close(), 'close');
+  clearInterval(sweep);
   clearTimeout(deadline);
 }
 
