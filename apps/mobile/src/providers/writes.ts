@@ -25,15 +25,22 @@ export interface Write<E extends Endpoint> {
   busy: boolean;
 }
 
-/** `name` identifies the form or action and its record, such as `payment-${id}`. */
-export function useWrite<E extends Endpoint>(route: E, name: string): Write<E> {
+/**
+ * `name` identifies the form or action and its record, such as `payment-${id}`.
+ * A `kept` request is saved until it has a definite answer.
+ */
+export function useWrite<E extends Endpoint>(
+  route: E,
+  name: string,
+  kept = !!route.idempotent,
+): Write<E> {
   const { api, requests, queries } = useWorkspace();
   const [unsettled, setUnsettled] = useState(() => !!requests.unsettled(name));
   const [busy, setBusy] = useState(false);
 
   async function carry(request: WireRequest): Promise<Result<AnswerOf<E>>> {
     setBusy(true);
-    const reply = await (route.idempotent ? requests.send(name, request) : api.send(request)).catch(
+    const reply = await (kept ? requests.send(name, request) : api.send(request)).catch(
       () => undefined,
     );
     setBusy(false);

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 
 import { Heading, type HeadingProps } from './Page';
+import { Scroller } from './Scroller';
 import { usePull } from './use-pull';
 import { Empty, type EmptyProps } from '../feedback/Empty';
 import { Age, Waiting } from '../feedback/Loaded';
@@ -16,6 +17,8 @@ interface Props<Item> extends PropsWithChildren, Partial<HeadingProps> {
   empty: EmptyProps;
   /** Items that exist only on this device. They come first, and show even when the server's cannot. */
   local?: ReactElement[];
+  /** Its items hold fields, which are then kept above the keyboard. */
+  editable?: boolean;
 }
 
 const Gap = () => <View style={{ height: 8 }} />;
@@ -31,6 +34,7 @@ export function List<Item extends { id: string }>(props: Props<Item>) {
         data={listing.value}
         keyExtractor={({ id }) => id}
         renderItem={(shown) => item(shown.item)}
+        renderScrollComponent={props.editable ? Scroller : undefined}
         onEndReached={listing.more}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
