@@ -1,14 +1,15 @@
-import { CameraView, useCameraPermissions, type BarcodeType } from 'expo-camera';
 import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
-import { Linking, Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { prepareDecoder } from '@/services/barcodes';
 
 import { Button, IconButton } from '../Button';
+import { Camera } from './Camera';
 import { Empty } from '../feedback/Empty';
 import { Spinner } from '../feedback/Loaded';
 import { Sheet } from '../layout/Sheet';
-import { Hint } from '../Text';
+
+import type { BarcodeType } from 'expo-camera';
 
 const BARCODES: BarcodeType[] = [
   'ean13',
@@ -23,51 +24,38 @@ const BARCODES: BarcodeType[] = [
 ];
 /** A code counts again only after it has been out of view this long. */
 const REPEAT_MS = 1500;
+const INSTEAD = 'Type the code instead.';
 
 export type Scan = (code: string, type: string) => void;
 
-export const CameraSettings = () =>
-  Platform.OS === 'web' ? (
-    <Hint style={{ textAlign: 'center' }}>
-      Allow the camera in the browser&apos;s settings for this site, beside its address.
-    </Hint>
-  ) : (
-    <Button look="outlined" label="Open settings" onPress={() => Linking.openSettings()} />
-  );
-
 function Viewfinder({ onScan }: { onScan: Scan }) {
-  const [permission] = useCameraPermissions({ request: true, get: false });
-  const [state, setState] = useState<'preparing' | 'ready' | 'broken'>('preparing');
-  const last = useRef({ code: '', at: 0 });
+  const [decoder, setDecoder] = useState<'preparing' | 'ready' | 'missing'>('preparing');
+  const seenAt = useRef(new Map<string, number>());
+  // In a browser the camera keeps calling the handler that it was first given.
+  const latest = useRef(onScan);
+  useEffect(() => {
+    latest.current = onScan;
+  });
   useEffect(() => {
     prepareDecoder().then(
-      () => setState('ready'),
-      () => setState('broken'),
+      () => setDecoder('ready'),
+      () => setDecoder('missing'),
     );
   }, []);
 
-  if (!permission || state === 'preparing') return <Spinner label="Starting the camera" />;
-  if (!permission.granted || state === 'broken') {
-    return (
-      <View style={{ flex: 1, padding: 16 }}>
-        <Empty
-          icon="camera-outline"
-          message="The camera is not available. Type the code instead."
-        />
-        <CameraSettings />
-      </View>
-    );
-  }
+  if (decoder === 'preparing') return <Spinner label="Starting the camera" />;
+  if (decoder === 'missing')
+    return <Empty icon="barcode-outline" message={`The scanner could not start. ${INSTEAD}`} />;
   return (
-    <CameraView
+    <Camera
+      instead={INSTEAD}
       style={{ flex: 1 }}
       barcodeScannerSettings={{ barcodeTypes: BARCODES }}
-      onMountError={() => setState('broken')}
       onBarcodeScanned={({ raw, data, type }) => {
-        const seen = { code: raw ?? data, at: Date.now() };
-        const repeat = seen.code === last.current.code && seen.at - last.current.at < REPEAT_MS;
-        last.current = seen;
-        if (!repeat) onScan(seen.code, type);
+        const [code, now] = [raw ?? data, Date.now()];
+        const repeat = now - (seenAt.current.get(code) ?? 0) < REPEAT_MS;
+        seenAt.current.set(code, now);
+        if (!repeat) latest.current(code, type);
       }}
     />
   );
@@ -76,8 +64,15 @@ function Viewfinder({ onScan }: { onScan: Scan }) {
 /** Opens the camera. It closes after one code, unless it has children to show beneath it. */
 export function ScanButton({ onScan, children }: PropsWithChildren<{ onScan: Scan }>) {
   const [open, setOpen] = useState(false);
+  // One frame may hold several codes, and a frame may be decoded after the sheet has closed.
+  const listening = useRef(false);
+  function show(shown: boolean): void {
+    listening.current = shown;
+    setOpen(shown);
+  }
   const scanned: Scan = (code, type) => {
-    if (!children) setOpen(false);
+    if (!listening.current) return;
+    if (!children) show(false);
     onScan(code, type);
   };
   return (
@@ -86,15 +81,17 @@ export function ScanButton({ onScan, children }: PropsWithChildren<{ onScan: Sca
         outlined
         icon="barcode-outline"
         label="Scan a barcode"
-        onPress={() => setOpen(true)}
+        onPress={() => show(true)}
       />
       {open && (
-        <Sheet title="Scan a barcode" onClose={() => setOpen(false)}>
-          <Viewfinder onScan={scanned} />
+        <Sheet title="Scan a barcode" onClose={() => show(false)}>
+          <View style={{ flex: 1, marginTop: 8 }}>
+            <Viewfinder onScan={scanned} />
+          </View>
           {children && (
             <View style={{ padding: 16, gap: 8 }}>
               {children}
-              <Button label="Done" onPress={() => setOpen(false)} />
+              <Button label="Done" onPress={() => show(false)} />
             </View>
           )}
         </Sheet>
