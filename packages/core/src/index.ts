@@ -14,6 +14,7 @@ export * from './api/warehouse';
 export * from './api/workplace';
 export * from './barcodes';
 export * from './decimal';
+export * from './files';
 export * from './invoicing/forms';
 export * from './invoicing/page';
 export { INVOICE_PAGE } from './invoicing/page-style';

@@ -1,3 +1,4 @@
+import { can, catalogueApi } from '@companion/core';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -8,6 +9,7 @@ import { useSession, useSignedIn } from '@/stores/session';
 
 import { refreshAccount } from './api';
 import { belongingsOf } from './belongings';
+import { fetchView } from './reads';
 
 import type { Till } from '@companion/till';
 import type { QueryClient } from '@tanstack/react-query';
@@ -29,10 +31,21 @@ function forEachTill(act: (till: Till) => unknown): void {
 
 const syncTills = (): void => forEachTill((till) => till.sync.run());
 
+export const LOCATIONS_PAGE = { query: { limit: 200 } };
+
+/** Whoever may draft a warehouse document needs the locations before going offline. */
+function keepLocations(): void {
+  const { server, account } = useSession.getState();
+  for (const membership of account?.memberships.filter((one) => can(one, 'stock.draft')) ?? [])
+    fetchView(belongingsOf({ server, membership }), catalogueApi.locations, LOCATIONS_PAGE).catch(
+      () => undefined,
+    );
+}
+
 /** Syncs now, and on every reconnection and return to the foreground, until the result is called. */
 function stayInTouch(): () => void {
   function catchUp(): void {
-    void refreshAccount();
+    void refreshAccount().then(keepLocations);
     syncTills();
   }
   catchUp();

@@ -1,4 +1,4 @@
-import { LIMITS } from '@companion/core';
+import { sizeRefusal } from '@companion/core';
 import { fileTypeFromBuffer } from 'file-type';
 
 import { found, invalid, Refused } from '../refusal';
@@ -16,9 +16,9 @@ export type FileType = keyof typeof NAMES;
 
 /** The type that the contents show, whatever the file's name says. */
 export async function trueType(bytes: Uint8Array, allowed: FileType[]): Promise<FileType> {
-  if (bytes.length === 0) throw invalid('file', 'That file is empty.', 'empty_file');
-  if (bytes.length > LIMITS.fileBytes)
-    throw new Refused(413, 'too_large', `Send at most ${LIMITS.fileBytes / 1024 / 1024} MB.`);
+  const size = sizeRefusal(bytes.length);
+  if (size?.code === 'too_large') throw new Refused(413, size.code, size.message);
+  if (size) throw invalid('file', size.message, size.code);
   const seen = (await fileTypeFromBuffer(bytes))?.mime;
   const type = allowed.find((candidate) => candidate === seen);
   if (type) return type;

@@ -1,0 +1,1 @@
+export { CapturesScreen as default } from '@/features/captures/CapturesScreen';

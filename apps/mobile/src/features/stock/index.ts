@@ -1,0 +1,1 @@
+export { LocationChooser, type Place } from './LocationChooser';

@@ -1,0 +1,65 @@
+import { expect } from '@playwright/test';
+
+import { DENIED_CAMERA, fakeCamera, watchAddresses } from '../harness/camera';
+import { test } from '../harness/demo-test';
+import { button, enter, openTab, press, see, type } from '../harness/steps';
+import { BACK, chooseLocation, CODES, SHOP, starting } from '../harness/stock-steps';
+
+const results = (page) => page.getByRole('button').filter({ hasText: 'on hand' });
+
+test('stock is found by text, keyboard scanner and location, and offline', async ({ demo }) => {
+  // These are held only at the shop.
+  demo.importProducts([{ barcode: '4000000000013', name: 'Sugar cubes' }]);
+  const page = await demo.launch(DENIED_CAMERA);
+  await enter(page, demo.url, 'warehouse');
+  await openTab(page, 'Stock');
+
+  await type(page, 'Search products', 'sugar');
+  await expect(results(page)).toHaveText([/^Sugar 1 kg/, /^Sugar cubes/]);
+  const [{ stock }] = (await demo.asManager('/products?q=sugar')).items;
+  expect(stock.map(({ locationName }) => locationName).sort()).toEqual([BACK, SHOP]);
+  for (const { locationName, onHand } of stock)
+    await expect(results(page).first()).toContainText(`${locationName}${onHand} on hand`);
+
+  await chooseLocation(page, 'Location', BACK);
+  await expect(results(page)).toHaveText([/^Sugar 1 kg/]);
+  await expect(results(page)).not.toContainText(SHOP);
+  await chooseLocation(page, 'Location', 'All locations');
+
+  await type(page, 'Search products', '');
+  await page.keyboard.type(`${CODES.bread}\n`);
+  await expect(results(page)).toHaveText([/^Bread/]);
+  await page.keyboard.type(`${CODES.milk}\n`);
+  await expect(results(page)).toHaveText([/^Fresh milk/]);
+  await results(page).click();
+  await see(page, CODES.milk);
+  await see(page, BACK);
+  await press(page, 'Back', 'Scan a barcode');
+  await see(page, 'The camera is not available. Type the code instead.');
+  await press(page, 'Close');
+
+  await page.context().setOffline(true);
+  await type(page, 'Search products', 'rice');
+  await see(page, "These come from this device's catalogue");
+  await expect(button(page, starting('Pishori rice'))).toBeVisible();
+  await press(page, 'Warehouse');
+  await expect(button(page, 'New')).toBeVisible();
+});
+
+test('the camera reads a barcode with a decoder from our own server', async ({ demo }) => {
+  const page = await demo.launch(fakeCamera(demo.data, { codes: [CODES.sugar] }));
+  const addresses = await watchAddresses(page);
+  await enter(page, demo.url, 'cashier');
+  await openTab(page, 'Stock');
+  await expect(results(page).nth(1)).toBeVisible();
+  await expect(button(page, 'Warehouse')).toHaveCount(0);
+
+  await press(page, 'Scan a barcode');
+  await expect(results(page)).toHaveText([/^Sugar 1 kg/]);
+  await expect(page.getByLabel('Search products')).toHaveValue(CODES.sugar);
+  await expect(page.locator('video')).toHaveCount(0);
+
+  expect(addresses).toContain(`${demo.url}/zxing_reader.wasm`);
+  const hosts = addresses.filter((url) => /^(http|ws)/.test(url)).map((url) => new URL(url).origin);
+  expect([...new Set(hosts)]).toEqual([demo.url]);
+});
