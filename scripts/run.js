@@ -50,6 +50,7 @@ const TASKS = {
     build();
     run('node scripts/chromium.js');
     run('vitest run');
+    run('node --import tsx tests/simulation/main.ts');
     run('playwright test');
   },
 };

@@ -19,7 +19,9 @@ async function seriousViolations(page) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(100);
     const axe = new AxeBuilder({ page }).setLegacyMode();
-    const { violations } = await (colorScheme === 'dark' ? axe.withRules('color-contrast') : axe).analyze();
+    const { violations } = await (
+      colorScheme === 'dark' ? axe.withRules('color-contrast') : axe
+    ).analyze();
     found.push(...violations.filter(({ impact }) => impact === 'serious' || impact === 'critical'));
   }
   return found.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
@@ -29,7 +31,10 @@ for (const tour of await allTours()) {
   test(`${tour.name}: hidden amounts stay hidden, axe finds nothing serious, and no other host is called`, async ({
     demo,
   }) => {
-    const { headers } = await demo.as(tour.login, tour.role === 'employee' || tour.login === 'employee' ? 'employee' : 'business');
+    const { headers } = await demo.as(
+      tour.login,
+      tour.role === 'employee' || tour.login === 'employee' ? 'employee' : 'business',
+    );
     const body = JSON.stringify({ hideAmounts: true, deviceLockEnabled: false });
     await fetch(`${demo.url}/api/me/preferences`, { method: 'PUT', headers, body });
 
@@ -40,7 +45,10 @@ for (const tour of await allTours()) {
         strays.push(request.url());
     });
     // The content policy stops most such calls before they become requests.
-    page.on('console', (line) => /Content.Security.Policy/.test(line.text()) && strays.push(line.text()));
+    page.on(
+      'console',
+      (line) => /Content.Security.Policy/.test(line.text()) && strays.push(line.text()),
+    );
     page.on('pageerror', (error) => strays.push(error.message));
 
     async function visit(view) {

@@ -6,7 +6,9 @@ const folder = new URL('../tours/', import.meta.url);
 
 /** Each file in `tests/tours` walks through its feature's views, and stops at each. */
 export async function allTours() {
-  const files = await Promise.all(readdirSync(folder).map((name) => import(new URL(name, folder).href)));
+  const files = await Promise.all(
+    readdirSync(folder).map((name) => import(new URL(name, folder).href)),
+  );
   return files.flatMap(({ tours }) => tours);
 }
 

@@ -17,6 +17,7 @@ export async function checkIn(
   // With more than fit in one request, each round asks about a different run of them.
   const from =
     Math.floor(ports.random() * Math.ceil(rejected.length / LIMITS.batch)) * LIMITS.batch;
+  const setClock = clock.asking();
   const reply = await ports.api.attempt(shiftsApi.checkIn, {
     body: {
       shiftId: live?.id,
@@ -28,7 +29,7 @@ export async function checkIn(
   if (!reply.ok) return reply.problem;
 
   const { serverTime, shift, catalogueRevision, epoch, outcomes } = reply.value;
-  clock.contact(serverTime);
+  setClock(serverTime);
   answered();
   const news: TillRecord[] = outcomes.flatMap((outcome) => {
     const item = ledger.items.get(outcome.id);

@@ -1,4 +1,4 @@
-import { CLOCK_SLACK_MS } from '@companion/core';
+import { CLOCK_SLACK_MS, REQUEST_TIMEOUT_MS } from '@companion/core';
 
 import type { Time } from './ports';
 import type { ClockRecord } from './records';
@@ -23,10 +23,22 @@ export class TrustedClock {
     this.readAt = time.monotonic();
   }
 
-  contact(serverTime: string): void {
-    const now = Date.parse(serverTime);
-    this.state = { ...this.state, offset: now - this.time.wall(), highWater: now, setBack: false };
-    this.readAt = this.time.monotonic();
+  /**
+   * Call it as a request leaves, and its result with the time in the reply. A reply that waited
+   * while the device slept tells an old time, and is ignored.
+   */
+  asking(): (serverTime: string) => void {
+    const askedAt = this.read().highWater;
+    return (serverTime) => {
+      if (this.read().highWater - askedAt > REQUEST_TIMEOUT_MS) return;
+      const now = Date.parse(serverTime);
+      this.state = {
+        ...this.state,
+        offset: now - this.time.wall(),
+        highWater: now,
+        setBack: false,
+      };
+    };
   }
 
   /** `highWater` is the time now. The record is saved with each sale, so it outlives a restart. */

@@ -30,6 +30,7 @@ export class Ledger {
   usage = new ShiftUsage();
   clock?: ClockRecord;
   contact?: ContactRecord;
+  private lastWrite = Promise.resolve(true);
   private readonly waiting = new Map<string, SaleRecord>();
 
   constructor(
@@ -75,8 +76,13 @@ export class Ledger {
     this.changed();
   }
 
+  /** Writes take turns, so that none overwrites what another is reading back. */
+  private write(rows: JournalRow[]): Promise<boolean> {
+    return (this.lastWrite = this.lastWrite.then(() => this.store(rows)));
+  }
+
   /** A store may report an error for a commit that it made, so the rows are read back. */
-  private async write(rows: JournalRow[]): Promise<boolean> {
+  private async store(rows: JournalRow[]): Promise<boolean> {
     const { journal } = this.ports;
     try {
       await journal.commit(rows);

@@ -19,6 +19,7 @@ export async function prepare(
   };
   if (!(await ledger.commit([record]))) return { code: 'storage' };
 
+  const setClock = clock.asking();
   const reply = await ports.api.attempt(shiftsApi.prepare, {
     body: { ...record.request, id: record.id },
   });
@@ -27,7 +28,7 @@ export async function prepare(
     return refusalFor(reply.problem);
   }
   const { serverTime, ...terms } = reply.value;
-  clock.contact(serverTime);
+  setClock(serverTime);
   const problem = await catalogue.refresh(progress);
   if (problem) return problem;
   const ended = terms.status === 'closed';

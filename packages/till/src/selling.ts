@@ -1,5 +1,6 @@
 import {
   changeFor,
+  checkOfflineWindow,
   fail,
   isDefinite,
   isUnreachable,
@@ -119,10 +120,12 @@ export class Selling {
     });
   }
 
-  private whyNotOffline({ shiftId, payments, lines }: RungSale): Refusal | undefined {
-    if (shiftId !== this.parts.ledger.shift?.id) return { code: 'shift_closed' };
+  private whyNotOffline({ shiftId, payments, lines, createdAt }: RungSale): Refusal | undefined {
+    const { terms } = this.parts.ledger.usage;
+    if (shiftId !== terms?.id) return { code: 'shift_closed' };
     if (payments.some(({ method }) => method === 'credit')) return { code: 'credit_offline' };
-    return offlineRefusal(this.parts, lines);
+    // The server judges by the sale's own stamp, which an unconfirmed sale got some time ago.
+    return offlineRefusal(this.parts, lines) ?? checkOfflineWindow(terms, Date.parse(createdAt));
   }
 
   private async confirm(record: SaleRecord): Promise<Checkout> {

@@ -27,7 +27,7 @@ export function Segments<Option extends string>(props: SegmentsProps<Option>) {
         flexWrap: 'wrap',
         padding: 2,
         borderRadius: 14,
-        backgroundColor: colours.quietFill,
+        backgroundColor: colours.sunken,
       }}
     >
       {options.map((option) => (
@@ -45,7 +45,7 @@ export function Segments<Option extends string>(props: SegmentsProps<Option>) {
             alignItems: 'center',
             justifyContent: 'center',
             opacity: pressed ? 0.7 : 1,
-            backgroundColor: option === chosen ? colours.card : undefined,
+            backgroundColor: option === chosen ? colours.lifted : undefined,
           })}
         >
           <Text

@@ -10,6 +10,7 @@ import {
 import { z } from 'zod';
 
 import { demand, write, type Actor } from '../auth/actor';
+import { selectIn } from '../db/bulk';
 import { mapPage, pageOf } from '../db/paging';
 import { conflict, found, Refused } from '../refusal';
 import { digest, nowIso } from '../site';
@@ -78,6 +79,20 @@ const toStray = (row: Row<'strayRecords'>): StrayRecord => ({
 
 const straysOf = ({ db, tenantId }: Actor) =>
   db.selectFrom('strayRecords').selectAll().where('tenantId', '=', tenantId);
+
+/** What a manager decided about records that a till is still waiting to hear of. */
+export async function strayOutcomes(actor: Actor, recordIds: string[]): Promise<Verdict[]> {
+  const rows = await selectIn(recordIds, (ids) =>
+    straysOf(actor).where('review', '=', 'done').where('recordId', 'in', ids),
+  );
+  return rows.map(toStray).map(({ recordId, reason, resolution }) => ({
+    id: recordId,
+    status: 'rejected',
+    reason,
+    resolution,
+    flags: ['kept_for_review'],
+  }));
+}
 
 export async function listStrays(
   actor: Actor,

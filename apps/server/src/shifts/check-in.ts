@@ -4,6 +4,7 @@ import { may, write, type Actor } from '../auth/actor';
 import { catalogueRevision } from '../catalogue/products';
 import { selectIn } from '../db/bulk';
 import { salesOf, toVerdict } from '../sales/rows';
+import { strayOutcomes } from '../sales/strays';
 import { epochOf, nowIso } from '../site';
 import { demandBusiness, loadShifts, updateShift } from './access';
 
@@ -39,9 +40,12 @@ export async function checkIn(actor: Actor, report: CheckIn): Promise<Reply> {
   );
   return {
     shift: report.shiftId ? await noteContact(actor, report.shiftId, report) : null,
-    outcomes: awaited
-      .filter((sale) => sale.cashierId === actor.user.id && sale.resolution)
-      .map(toVerdict),
+    outcomes: [
+      ...awaited
+        .filter((sale) => sale.cashierId === actor.user.id && sale.resolution)
+        .map(toVerdict),
+      ...(await strayOutcomes(actor, report.awaiting)),
+    ],
     catalogueRevision: may(actor, ...CATALOGUE_READERS) ? await catalogueRevision(actor) : null,
     epoch: await epochOf(actor),
     serverTime: nowIso(actor),

@@ -17,6 +17,7 @@ interface Props extends PropsWithChildren {
 
 /** A question, open while it is mounted. Its children are the answers besides Cancel. */
 export function Dialog({ title, message, cancelLabel = 'Cancel', onCancel, children }: Props) {
+  const { scrim, fieldBorder } = useColours();
   return (
     <Modal
       transparent
@@ -27,11 +28,19 @@ export function Dialog({ title, message, cancelLabel = 'Cancel', onCancel, child
       onRequestClose={onCancel}
     >
       <ScrollView
-        style={{ backgroundColor: useColours().scrim }}
+        style={{ backgroundColor: scrim }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: 24 }}
       >
-        <Card style={{ width: '100%', maxWidth: 400, alignSelf: 'center', gap: 12 }}>
+        <Card
+          style={{
+            width: '100%',
+            maxWidth: 400,
+            alignSelf: 'center',
+            gap: 12,
+            borderColor: fieldBorder,
+          }}
+        >
           <Text size="title" role="heading">
             {title}
           </Text>

@@ -23,6 +23,8 @@ function describe(
   online: boolean,
   money: (minor: number) => string,
 ): { tone: Tone; text: string } {
+  if (blocked?.code === 'offline_disabled' && !online)
+    return { tone: 'bad', text: 'Offline · this register sells online only. Reconnect to sell.' };
   if (blocked && !online) return { tone: 'bad', text: `Offline · ${describeRefusal(blocked)}` };
   if (blocked?.code === 'offline_disabled')
     return { tone: 'good', text: 'Online · this register sells online only' };
@@ -33,11 +35,11 @@ function describe(
     };
   if (blocked) return { tone: 'waiting', text: `Online · ${ruleBroken(blocked)}` };
 
-  const left = timeLeft(msLeft) + (amountLeft === null ? '' : ` and ${money(amountLeft)}`);
+  const left = timeLeft(msLeft) + (amountLeft === null ? '' : `, ${money(amountLeft)}`);
   if (online)
     return {
       tone: runningOut ? 'waiting' : 'good',
-      text: `Online · ${runningOut ? 'only ' : ''}${left} left offline`,
+      text: `Online · ${runningOut ? 'only ' : ''}${left} offline`,
     };
   return runningOut
     ? { tone: 'bad', text: `Offline · only ${left} left. Reconnect soon.` }

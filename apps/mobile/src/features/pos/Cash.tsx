@@ -2,7 +2,7 @@ import { describeRefusal, parseAmount, roundSums } from '@companion/core';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { useMoney } from '@/components/Amount';
+import { AmountLine, useMoney } from '@/components/Amount';
 import { Button } from '@/components/Button';
 import { Input, Labelled } from '@/components/form/Input';
 import { Icon } from '@/components/Icon';
@@ -87,28 +87,30 @@ export function Cash({ due, busy, take }: Props) {
         ))}
       </Row>
       <Labelled label={label} error={error}>
-        <Input
-          {...scanProof}
-          aria-label={label}
-          value={text}
-          inputMode="none"
-          showSoftInputOnFocus={false}
-        />
+        <Row style={{ gap: 8 }}>
+          <Input
+            {...scanProof}
+            aria-label={label}
+            value={text}
+            inputMode="none"
+            showSoftInputOnFocus={false}
+            style={{ flex: 1 }}
+          />
+          <Button
+            look={text ? 'filled' : 'outlined'}
+            label="Take cash"
+            disabled={busy}
+            onPress={takeTyped}
+          />
+        </Row>
       </Labelled>
       <Keypad
         decimals={tenant.currencyDigits > 0}
         type={(key) => change(key === 'Delete' ? text.slice(0, -1) : text + key)}
       />
-      <Button
-        look={text ? 'filled' : 'outlined'}
-        label={
-          typed.ok && typed.value > due
-            ? `Take cash, change ${money(typed.value - due)}`
-            : 'Take cash'
-        }
-        disabled={busy}
-        onPress={takeTyped}
-      />
+      {typed.ok && typed.value > due && (
+        <AmountLine size="strong" label="Change" value={typed.value - due} />
+      )}
     </>
   );
 }

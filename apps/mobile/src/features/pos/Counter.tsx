@@ -49,7 +49,11 @@ export function Counter() {
   }
   useBackKey(cartOpen ? () => setCartOpen(false) : paying ? () => step(false) : undefined);
   const pay = paying ? undefined : () => step(true);
-  const openCart = phone ? () => setCartOpen(true) : undefined;
+  function showCart(): void {
+    report();
+    setCartOpen(true);
+  }
+  const openCart = phone ? showCart : undefined;
 
   return (
     <ReportContext value={report}>

@@ -4,13 +4,13 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useMoney } from '@/components/Amount';
 import { Empty } from '@/components/feedback/Empty';
-import { Pill } from '@/components/feedback/Notice';
 import { SearchInput } from '@/components/form/Input';
 import { Card, Row } from '@/components/layout/Card';
 import { ScanButton } from '@/components/pickers/Scanner';
 import { useCatalogueSearch } from '@/components/pickers/use-catalogue';
 import { Text } from '@/components/Text';
 import { useTill, useWorkspace } from '@/providers/workspace';
+import { useColours } from '@/theme';
 
 import { CartTotal } from './CartBar';
 import { Messages, useReport } from './messages';
@@ -25,6 +25,15 @@ const TILE_NOTES: Partial<Record<Refusal['code'], string>> = {
   allocation: 'No allocation left',
 };
 
+const BADGE = {
+  minWidth: 20,
+  paddingHorizontal: 6,
+  lineHeight: 18,
+  borderRadius: 9,
+  overflow: 'hidden',
+  textAlign: 'center',
+} as const;
+
 function quantityInCart({ cart }: Till, id: string): number {
   return sumOf(cart.lines, (line) => (line.productId === id ? toMilli(line.qty) : 0));
 }
@@ -33,6 +42,7 @@ function Tile({ item }: { item: Product }) {
   const { ringing } = useWorkspace().till;
   const report = useReport();
   const money = useMoney();
+  const { action } = useColours();
   const milli = useTill((till) => quantityInCart(till, item.id));
   const note = useTill((till) => {
     const refusal = till.sync.online ? undefined : till.offlineRefusalOf(item);
@@ -56,12 +66,14 @@ function Tile({ item }: { item: Product }) {
           {note}
         </Text>
       )}
-      <Text size="strong">{price}</Text>
-      {qty && (
-        <View style={{ position: 'absolute', right: 6, top: 40 }}>
-          <Pill tone="action" label={`× ${qty}`} />
-        </View>
-      )}
+      <Row style={{ gap: 4, flexWrap: 'wrap' }}>
+        <Text size="strong">{price}</Text>
+        {qty && (
+          <Text size="label" colour="onAction" style={[BADGE, { backgroundColor: action }]}>
+            {qty}
+          </Text>
+        )}
+      </Row>
     </Card>
   );
 }
