@@ -5,6 +5,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   timeout: 180_000,
   expect: { timeout: 30_000 },
+  use: { actionTimeout: 30_000 },
   fullyParallel: true,
   workers: 2,
   reporter: 'list',

@@ -59,8 +59,8 @@ export async function openDemo() {
     importProducts(products) {
       const file = join(folder, 'products.csv');
       const rows = products.map(
-        ({ barcode, name }, n) =>
-          `P${n},${barcode},"${name.replaceAll('"', '""')}",${10 + (n % 490)}.50,40`,
+        ({ barcode, name, price }, n) =>
+          `P${n},${barcode},"${name.replaceAll('"', '""')}",${price ?? `${10 + (n % 490)}.50`},40`,
       );
       writeFileSync(file, ['sku,barcode,name,price,stock', ...rows].join('\n'));
       execFileSync(

@@ -37,7 +37,11 @@ export async function enter(page, url, login, role = login, business = undefined
   await signIn(page, login);
   await pickWorkspace(page, role, business);
   await page.getByRole('tablist').waitFor();
-  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.evaluate(
+    async () =>
+      (await navigator.serviceWorker.getRegistration()) &&
+      navigator.serviceWorker.ready.then(Boolean),
+  );
 }
 
 export async function openFromMore(page, title) {

@@ -71,12 +71,10 @@ async function prepare({ chance, server }, phone, till) {
       openingFloat: chance.between(0, 9000),
     });
   else
-    await app.apis
-      .get(member)
-      .attempt(shiftsApi.close, {
-        params: { id: held.id },
-        body: { force: true, reason: 'Stuck' },
-      });
+    await app.apis.get(member).attempt(shiftsApi.close, {
+      params: { id: held.id },
+      body: { force: true, reason: 'Stuck' },
+    });
 }
 
 async function moveCash({ chance, model }, { app }, till) {

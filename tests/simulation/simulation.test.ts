@@ -14,7 +14,6 @@ test.each(Object.keys(PLANTED))('the simulation catches %s', async (name) => {
   const faulty = await withPlanted(name);
   let caught;
   for (let seed = 1; seed <= 200 && !caught?.violation; seed++) caught = await faulty(seed);
-  console.log(name, caught.seed, caught.violation?.slice(0, 80));
   expect(caught.violation).toBeDefined();
   expect((await simulate(caught.seed)).violation).toBeUndefined();
 });

@@ -38,6 +38,7 @@ export * from './slips/report';
 export { centred, layOut, slipPage, slipText, type Slip, type SlipRow } from './slips/slip';
 export * from './text';
 export * from './time';
+export * from './turns';
 export * from './warehouse';
 export * as field from './api/fields';
 export type { Page, PageQuery, Problem } from './api/fields';

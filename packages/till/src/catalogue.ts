@@ -6,6 +6,7 @@ import {
   gtinsOf,
   product,
   searchWords,
+  takingTurns,
   type Product,
   type Refusal,
 } from '@companion/core';
@@ -95,7 +96,7 @@ export class Catalogue {
   private pages: Page[] = [];
   private readonly parsed = new Map<string, Product | undefined>();
   private readonly known = new Map<string, Product | undefined>();
-  private refreshing: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = takingTurns();
 
   constructor(private readonly ports: Pick<Ports, 'pages' | 'api'>) {}
 
@@ -134,9 +135,7 @@ export class Catalogue {
 
   /** Fetches what changed. `progress` runs from 0 to 1. */
   refresh(progress?: (share: number) => void): Promise<Refusal | undefined> {
-    const refreshed = this.refreshing.then(() => this.download(progress));
-    this.refreshing = refreshed;
-    return refreshed;
+    return this.inTurn(() => this.download(progress));
   }
 
   private find(column: number, words: string[], limit: number): Product[] {

@@ -31,16 +31,18 @@ export async function checkIn(
   const { serverTime, shift, catalogueRevision, epoch, outcomes } = reply.value;
   setClock(serverTime);
   answered();
-  const news: TillRecord[] = outcomes.flatMap((outcome) => {
-    const item = ledger.items.get(outcome.id);
-    return item ? afterVerdict(item, outcome) : [];
+  await ledger.commit(() => {
+    const news: TillRecord[] = outcomes.flatMap((outcome) => {
+      const item = ledger.items.get(outcome.id);
+      return item ? afterVerdict(item, outcome) : [];
+    });
+    if (live && live === ledger.shift) {
+      const [ended, offlineStopped] = [!shift || shift.status === 'closed', !shift?.offlineAllowed];
+      if (ended || offlineStopped !== !!live.offlineStopped)
+        news.push({ ...live, ended, offlineStopped });
+    }
+    return [...news, clock.read()];
   });
-  if (live && live === ledger.shift) {
-    const [ended, offlineStopped] = [!shift || shift.status === 'closed', !shift?.offlineAllowed];
-    if (ended || offlineStopped !== !!live.offlineStopped)
-      news.push({ ...live, ended, offlineStopped });
-  }
-  await ledger.commit([...news, clock.read()]);
 
   if (epoch === ledger.contact?.epoch) await pruneHistory(parts, Date.parse(serverTime));
   else if (await requeueHistory(parts))

@@ -51,7 +51,7 @@ export const sendAgain = (entry: ShiftEntry): ShiftEntry => ({
 /** A server restored from a backup has lost what it acknowledged since, so all of it goes again. */
 export function requeueHistory({ ports, ledger }: Parts): Promise<boolean> {
   return walk(ports.journal, { from: '', size: 500 }, (rows) =>
-    ledger.commit(
+    ledger.commit(() =>
       rows
         .map((row) => ledger.items.get(row.id) ?? readRow(row))
         .filter((record) => record?.kind === 'sale' || record?.kind === 'cash')

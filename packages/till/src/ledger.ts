@@ -1,3 +1,5 @@
+import { takingTurns } from '@companion/core';
+
 import {
   isSyncItem,
   isUnsynced,
@@ -30,7 +32,7 @@ export class Ledger {
   usage = new ShiftUsage();
   clock?: ClockRecord;
   contact?: ContactRecord;
-  private lastWrite = Promise.resolve(true);
+  private readonly inTurn = takingTurns();
   private readonly waiting = new Map<string, SaleRecord>();
 
   constructor(
@@ -57,32 +59,33 @@ export class Ledger {
     return this.items.get(id) ?? readRow(await this.ports.journal.get(id));
   }
 
-  /** False, with nothing changed, when the device could not save. */
-  async commit(records: TillRecord[]): Promise<boolean> {
-    const now = this.clock?.highWater ?? 0;
-    if (!(await this.write(records.map((record) => toRow(record, now))))) return false;
-    for (const record of records) {
-      this.apply(record);
-      if (isSyncItem(record)) this.copy(record);
-    }
-    this.changed();
-    return true;
+  /**
+   * False, with nothing changed, when the device could not save. Commits take turns; records that
+   * depend on the ledger are given as a function, which sees every earlier commit.
+   */
+  commit(given: TillRecord[] | (() => TillRecord[])): Promise<boolean> {
+    return this.inTurn(async () => {
+      const records = Array.isArray(given) ? given : given();
+      const now = this.clock?.highWater ?? 0;
+      if (!(await this.write(records.map((record) => toRow(record, now))))) return false;
+      for (const record of records) {
+        this.apply(record);
+        if (isSyncItem(record)) this.copy(record);
+      }
+      this.changed();
+      return true;
+    });
   }
 
   /** Stops offering a damaged row for upload. The row itself is kept for good. */
   async markReported(row: JournalRow): Promise<void> {
     const reported: JournalRow = { ...row, open: 0, settledAt: 0 };
-    if (await this.write([reported])) this.damaged.set(row.id, reported);
+    if (await this.inTurn(() => this.write([reported]))) this.damaged.set(row.id, reported);
     this.changed();
   }
 
-  /** Writes take turns, so that none overwrites what another is reading back. */
-  private write(rows: JournalRow[]): Promise<boolean> {
-    return (this.lastWrite = this.lastWrite.then(() => this.store(rows)));
-  }
-
   /** A store may report an error for a commit that it made, so the rows are read back. */
-  private async store(rows: JournalRow[]): Promise<boolean> {
+  private async write(rows: JournalRow[]): Promise<boolean> {
     const { journal } = this.ports;
     try {
       await journal.commit(rows);

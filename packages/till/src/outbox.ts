@@ -84,10 +84,10 @@ export async function drain(
 
   /** A draft that was edited on its way keeps its newer self. */
   async function settle(batch: SyncItem[], outcome: (item: SyncItem) => SyncItem): Promise<void> {
-    const next = batch.filter((item) => ledger.items.get(item.id) === item).map(outcome);
-    if (!(await ledger.commit(next))) return;
-    for (const item of next)
-      if (item.kind === 'work' && item.attached && item.upload === 'done')
+    const unchanged = (item: SyncItem): boolean => ledger.items.get(item.id) === item;
+    if (!(await ledger.commit(() => batch.filter(unchanged).map(outcome)))) return;
+    for (const item of batch)
+      if (item.kind === 'work' && item.attached && !ledger.unsynced.has(item.id))
         await ports.attachments.save([[item.id, null]]).catch(() => undefined);
     done += batch.length;
   }

@@ -38,11 +38,12 @@ export function toRow(record: TillRecord, now: number): JournalRow {
   if (record.kind !== 'sale' && record.kind !== 'cash') return row;
 
   const { shiftId, createdAt } = factsOf(record);
+  const sequence = record.kind === 'sale' ? record.sale.sequence : 0;
   const receipted = record.kind === 'sale' && hasReceipt(record);
   return {
     ...row,
     shiftId,
-    place: `${END_OF_TIME - Date.parse(createdAt)} ${record.id}`,
+    place: `${END_OF_TIME - Date.parse(createdAt)} ${END_OF_TIME - sequence} ${record.id}`,
     search: receipted ? saleSearchText(record.receiptNumber, record.sale) : '',
   };
 }

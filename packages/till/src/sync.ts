@@ -1,4 +1,4 @@
-import { isUnreachable, type Client, type Failure } from '@companion/core';
+import { isUnreachable, takingTurns, type Client, type Failure } from '@companion/core';
 
 import { checkIn } from './check-in';
 import { drain, stopsUploads } from './outbox';
@@ -18,7 +18,7 @@ export class Sync {
   progress?: { done: number; total: number };
   /** Why the last round stopped short. */
   failure?: Failure;
-  private last: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = takingTurns();
   private next?: { failedToo: boolean; finished: Promise<void> };
   private misses = 0;
   private cancelTimer?: () => void;
@@ -65,12 +65,6 @@ export class Sync {
     this.paused = true;
     this.cancelTimer?.();
     this.setOnline(false);
-  }
-
-  private inTurn<Value>(work: () => Promise<Value>): Promise<Value> {
-    const result = this.last.then(work, work);
-    this.last = result;
-    return result;
   }
 
   private schedule(ms: number): void {
