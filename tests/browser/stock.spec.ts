@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { DENIED_CAMERA, fakeCamera, watchAddresses } from '../harness/camera';
 import { test } from '../harness/demo-test';
-import { button, enter, openTab, press, see, type } from '../harness/steps';
+import { button, enter, openTab, prepareShift, press, see, type } from '../harness/steps';
 import { BACK, chooseLocation, CODES, SHOP, starting } from '../harness/stock-steps';
 
 const results = (page) => page.getByRole('button').filter({ hasText: 'on hand' });
@@ -47,7 +47,9 @@ test('stock is found by text, keyboard scanner and location, and offline', async
 });
 
 test('the camera reads a barcode with a decoder from our own server', async ({ demo }) => {
-  const page = await demo.launch(fakeCamera(demo.data, { codes: [CODES.sugar] }));
+  const page = await demo.launch(
+    fakeCamera(demo.data, { codes: [CODES.sugar], seconds: 2 }, { seconds: 3 }),
+  );
   const addresses = await watchAddresses(page);
   await enter(page, demo.url, 'cashier');
   await openTab(page, 'Stock');
@@ -58,6 +60,12 @@ test('the camera reads a barcode with a decoder from our own server', async ({ d
   await expect(results(page)).toHaveText([/^Sugar 1 kg/]);
   await expect(page.getByLabel('Search products')).toHaveValue(CODES.sugar);
   await expect(page.locator('video')).toHaveCount(0);
+
+  // The till keeps the camera open, and counts a code again each time that it comes back.
+  await prepareShift(page);
+  await press(page, 'Scan a barcode');
+  await expect(page.getByRole('dialog')).toContainText('175.00');
+  await expect(page.getByRole('dialog')).toContainText('350.00');
 
   expect(addresses).toContain(`${demo.url}/zxing_reader.wasm`);
   const hosts = addresses.filter((url) => /^(http|ws)/.test(url)).map((url) => new URL(url).origin);

@@ -109,7 +109,8 @@ test('each type of document is submitted, then posted or rejected, and moves sto
   await press(page, 'Submit');
   await see(page, 'Correct the quantity on 1 line.');
   await expect(quantity(page, 'Sugar')).toHaveCount(0);
-  await press(page, 'Remove Matches', 'Show all lines');
+  await press(page, 'Remove Matches', 'Show all lines', `Details: ${BACK}`);
+  await type(page, 'Note', 'Morning van');
 
   // The server stores it, and its answer is lost.
   const lose = (route) => route.fetch().then(() => route.abort());
@@ -124,6 +125,7 @@ test('each type of document is submitted, then posted or rejected, and moves sto
   await page.reload();
   await press(page, 'Check again');
   await see(page, `Receiving #${first}`);
+  await see(page, 'Morning van');
 
   const drafts = [
     ['Adjustment', 'Table salt', '-3'],

@@ -74,7 +74,7 @@ export function DocumentDetail({ id }: { id: string }) {
   const doc = read.value;
   const lines = doc?.lines.map((line) => ({ ...line, id: line.productId }));
   const signed = (name: string | null, at: string | null): string | null =>
-    at && `${name}, ${formatMoment(at, timeZone)}`;
+    at && `${name}\n${formatMoment(at, timeZone)}`;
   return (
     <List
       title={doc ? titleOf(doc) : 'Document'}

@@ -77,7 +77,11 @@ export function DraftEditor({ stored }: { stored: Draft }) {
       <View style={{ paddingHorizontal: 16, paddingTop: 8, paddingBottom: 16, gap: 8 }}>
         <Notice>{editing.problem ?? (faults ? firstOf(faults) : refusal)}</Notice>
         <Text size="label" colour="quiet">
-          {editing.saved ? 'Saved on this device only.' : 'Not saved yet.'}
+          {editing.saved
+            ? 'Saved on this device only.'
+            : editing.problem
+              ? 'Not saved.'
+              : 'Saving…'}
           {!online && ` ${needsConnection('Submitting')}`}
         </Text>
         <Row style={{ gap: 8 }}>

@@ -81,9 +81,6 @@ export function DraftForm({ editing, faults, only, showAll }: Props) {
         )
       }
     >
-      <DraftFields editing={editing} faults={faults} />
-      <Section>{plural(draft.lines.length, 'line')}</Section>
-      <Hint>{TYPES[draft.type].hint}</Hint>
       <Row style={{ gap: 8 }}>
         <SearchInput
           ref={searchField}
@@ -98,7 +95,14 @@ export function DraftForm({ editing, faults, only, showAll }: Props) {
         </ScanButton>
       </Row>
       {news}
-      {only && <Button compact look="outlined" label="Show all lines" onPress={showAll} />}
+      {!adding.query && (
+        <>
+          <DraftFields editing={editing} faults={faults} />
+          <Section>{plural(draft.lines.length, 'line')}</Section>
+          {draft.lines.length < 2 && <Hint>{TYPES[draft.type].hint}</Hint>}
+          {only && <Button compact look="outlined" label="Show all lines" onPress={showAll} />}
+        </>
+      )}
     </List>
   );
 }
