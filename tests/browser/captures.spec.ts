@@ -73,6 +73,7 @@ test('a photo is shrunk, scanned, put in review and decided', async ({ demo }) =
 
   await press(page, 'Back', 'New', 'Use the camera');
   await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
+  await expect(page.locator('video')).toBeVisible();
   await press(page, 'Take the photo');
   await see(page, /^Photo, \d+ kB/);
   await press(page, 'Send for review');

@@ -7,7 +7,7 @@ import { pickFile, pickPhoto, takePhoto, type Picked, type PickedFile } from '@/
 
 import type { CameraView } from 'expo-camera';
 
-const VIEWFINDER = { height: 380, flex: 0, borderRadius: 16, overflow: 'hidden' } as const;
+const VIEWFINDER = { minHeight: 380, borderRadius: 16, overflow: 'hidden' } as const;
 
 /** The three ways to get a file. The pickers stay on offer when the camera is denied. */
 export function FileSource({ onFile }: { onFile: (file: PickedFile) => void }) {

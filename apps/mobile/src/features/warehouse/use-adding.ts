@@ -47,6 +47,10 @@ export function useAdding({ current, change }: Editing, onAdded: () => void) {
     const words = till.catalogue.byCode(text).length === 0 && till.catalogue.search(text, 1)[0];
     if (text.trim() && !words) scan(text);
   }
-  const arrived = (): void => setAwaited(undefined);
+  /** A quantity has the focus, and may soon differ from what the last scan reported. */
+  function arrived(): void {
+    setAwaited(undefined);
+    setNews(undefined);
+  }
   return { query, products, search, more, news, awaited, arrived, pick, scan, enter };
 }
