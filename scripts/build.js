@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import {
   cpSync,
   existsSync,
+  mkdirSync,
   readdirSync,
   readFileSync,
   rmSync,
@@ -13,6 +14,8 @@ import { join, resolve, sep } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { buildSync } from 'esbuild';
+
+import { pdfScripts } from './pdf-viewer.cjs';
 
 const filesIn = (folder) =>
   readdirSync(folder, { recursive: true })
@@ -58,10 +61,15 @@ whenChanged(
     );
     cpSync('apps/mobile/dist', 'dist/web', { recursive: true });
     cpSync('node_modules/zxing-wasm/dist/reader/zxing_reader.wasm', 'dist/web/zxing_reader.wasm');
+    mkdirSync('dist/web/pdf');
+    for (const [name, code] of Object.entries(pdfScripts()))
+      writeFileSync(`dist/web/pdf/${name}.js`, code);
     const files = filesIn('dist/web');
     for (const file of files)
       writeFileSync(`dist/web/${file}.gz`, gzipSync(readFileSync(`dist/web/${file}`)));
-    const FILES = JSON.stringify(files.map((file) => `/${file.replaceAll(sep, '/')}`));
+    // The PDF viewer is large, and is no use offline, where no PDF can be fetched.
+    const kept = files.filter((file) => !file.startsWith(`pdf${sep}`));
+    const FILES = JSON.stringify(kept.map((file) => `/${file.replaceAll(sep, '/')}`));
     buildSync({
       entryPoints: ['scripts/service-worker.js'],
       outdir: 'dist/web',

@@ -3,9 +3,12 @@ import { View } from 'react-native';
 
 import { useRead } from '@/providers/reads';
 import { shareFile } from '@/services/sharing';
+import { useColours } from '@/theme';
 
+import { PDF_PROBLEMS, type PdfOutcome } from './outcome';
+import { PdfView } from './PdfView';
 import { Button } from '../Button';
-import { Waiting } from '../feedback/Loaded';
+import { Spinner, Waiting } from '../feedback/Loaded';
 import { Notice } from '../feedback/Notice';
 
 import type { documentsApi, payrollApi, payslipsApi } from '@companion/core';
@@ -17,6 +20,8 @@ export type PdfRoute =
 export function PdfFile({ route, id, title }: { route: PdfRoute; id: string; title: string }) {
   const read = useRead(route, { params: { id } });
   const [problem, setProblem] = useState<string>();
+  const [outcome, setOutcome] = useState<PdfOutcome>();
+  const { sunken } = useColours();
   const bytes = read.value;
   if (!bytes) return <Waiting read={read} />;
   const share = (): Promise<void> =>
@@ -26,7 +31,16 @@ export function PdfFile({ route, id, title }: { route: PdfRoute; id: string; tit
     );
   return (
     <View style={{ flex: 1, paddingTop: 8 }}>
+      <View style={{ flex: 1, backgroundColor: sunken }}>
+        <PdfView title={title} bytes={bytes} report={setOutcome} />
+        {!outcome && (
+          <View style={{ position: 'absolute', alignSelf: 'center' }}>
+            <Spinner label="Opening the PDF" />
+          </View>
+        )}
+      </View>
       <View style={{ gap: 8, paddingHorizontal: 16, paddingVertical: 8 }}>
+        <Notice>{outcome && outcome !== 'opened' && PDF_PROBLEMS[outcome]}</Notice>
         <Notice>{problem}</Notice>
         <Button look="outlined" icon="share-outline" label="Share PDF" onPress={share} />
       </View>
