@@ -11,7 +11,7 @@ export const tours = [
     await press(page, /Approved/);
     await see(page, 'House allowance');
     await stop('payslip');
-    await page.getByText('Payroll’s reply').scrollIntoViewIfNeeded();
+    await page.getByText('It was paid with the month before.').scrollIntoViewIfNeeded();
     await stop('reply');
     await press(page, 'Ask Payroll');
     await stop('question');

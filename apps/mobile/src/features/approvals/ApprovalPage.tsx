@@ -39,7 +39,7 @@ function Subject({ request }: { request: ApprovalDetail }) {
     <>
       <Text size="strong">{summary}</Text>
       {amount !== null && <Amount size="figure" value={amount} />}
-      <Fact label="From">{requestedByName}</Fact>
+      <Fact label="Requested by">{requestedByName}</Fact>
       <Fact label="Balance now">{leave && formatDays(leave.balance)}</Fact>
       {change && (
         <>
@@ -70,7 +70,7 @@ function Decide({ request: { id, type, summary, blocked } }: { request: Approval
         />
         <Button grow label="Approve" disabled={disabled} onPress={() => setDecision('approve')} />
       </Row>
-      {type === 'supplier_bill' && <Hint>Approving a bill posts and pays nothing.</Hint>}
+      {type === 'supplier_bill' && <Hint>Approving a bill does not post it or pay it.</Hint>}
       {decision && (
         <RequestSheet
           {...WORDS[decision]}
