@@ -8,7 +8,12 @@ import {
   type InputOf,
   type Page,
 } from '@companion/core';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type QueryClient,
+} from '@tanstack/react-query';
 
 import { useOnline } from '@/stores/connection';
 
@@ -105,6 +110,13 @@ export function useRead<E extends Endpoint>(
   });
   return useShown(asked, asked.data, useKept(route, input));
 }
+
+/** Lets go of an answer that is known to be out of date. */
+export const forgetRead = <E extends Endpoint>(
+  queries: QueryClient,
+  route: E,
+  input: InputOf<E>,
+): void => queries.removeQueries({ queryKey: ['read', toRequest(route, input).url] });
 
 /** Any list that comes a page at a time. */
 export function usePages<Item>(

@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { printToFileAsync } from 'expo-print';
+import { printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
@@ -30,7 +30,7 @@ export async function shareFile({ name, type, bytes }: SharedFile): Promise<void
 export async function sharePdf(
   name: string,
   html: string,
-  page = { width: 595, height: 842 },
+  page: Pick<FilePrintOptions, 'width' | 'height' | 'margins'> = { width: 595, height: 842 },
 ): Promise<void> {
   const printed = new File((await printToFileAsync({ html, ...page })).uri);
   const bytes = await printed.bytes();
