@@ -4,7 +4,6 @@ import {
   refusalFor,
   fold,
   gtinsOf,
-  product,
   searchWords,
   takingTurns,
   type Product,
@@ -12,6 +11,7 @@ import {
 } from '@companion/core';
 import { z } from 'zod';
 
+import { idOfEntry, Page, readProduct, toEntry } from './catalogue-page';
 import { readStored } from './records';
 
 import type { Ports } from './ports';
@@ -23,71 +23,6 @@ const position = z.object({
   epoch: z.string(),
   pages: z.int(),
 });
-
-/** Products are stored as their values in this order, because a launch reads every byte. */
-const FIELDS = [
-  'id',
-  'sku',
-  'barcode',
-  'name',
-  'price',
-  'taxRate',
-  'comboItems',
-  'tracking',
-  'category',
-  'kind',
-] as const;
-const storedProduct = z
-  .array(z.unknown())
-  .transform((values): unknown => ({
-    ...Object.fromEntries(FIELDS.map((name, index) => [name, values[index]])),
-    archived: false,
-  }))
-  .pipe(product);
-
-/** A product as one line: folded text to search, exact codes, then its JSON. */
-function toEntry(item: Product): string {
-  const codes = [item.id, fold(item.sku), fold(item.barcode ?? ''), ...gtinsOf(item.barcode ?? '')];
-  return [
-    fold(`${item.name} ${item.sku} ${item.barcode ?? ''}`),
-    `\t${codes.join('\t')}\t`,
-    JSON.stringify(FIELDS.map((name) => item[name])),
-  ].join('\u001f');
-}
-
-/** Three columns of lines, in name order. A launch parses none; a search splits only what it hits. */
-class Page {
-  private readonly columns: string[];
-  private readonly split: string[][] = [];
-
-  constructor(readonly text: string) {
-    this.columns = text.split('\u001e');
-  }
-
-  static of(entries: string[]): Page {
-    const cells = entries.map((entry) => entry.split('\u001f'));
-    return new Page(
-      [0, 1, 2].map((column) => cells.map((cell) => cell[column]).join('\n')).join('\u001e'),
-    );
-  }
-
-  lines(column: number): string[] {
-    return (this.split[column] ??= this.columns[column]?.split('\n') ?? []);
-  }
-
-  entries(): string[] {
-    return this.lines(0).map((name, line) =>
-      [name, this.lines(1)[line], this.lines(2)[line]].join('\u001f'),
-    );
-  }
-
-  matches(column: number, words: string[]): string[] {
-    if (!words.every((word) => this.columns[column]?.includes(word))) return [];
-    return this.lines(column).flatMap((text, line) =>
-      words.every((word) => text.includes(word)) ? (this.lines(2)[line] ?? []) : [],
-    );
-  }
-}
 
 export class Catalogue {
   /** Changes whenever the products do. */
@@ -118,17 +53,22 @@ export class Catalogue {
   }
 
   search(query: string, limit: number): Product[] {
-    return this.find(0, searchWords(query), limit);
+    return this.find(
+      'words',
+      searchWords(query).sort((a, b) => b.length - a.length),
+      limit,
+    );
   }
 
   byId(id: string): Product | undefined {
-    if (!this.known.has(id)) this.known.set(id, this.find(1, [`\t${id}\t`], 1)[0]);
+    if (!this.known.has(id)) this.known.set(id, this.find('codes', [`\t${id}\t`], 1)[0]);
     return this.known.get(id);
   }
 
   /** By SKU or barcode exactly, then as a GTIN. `type` is the symbology, where a camera names it. */
   byCode(code: string, type?: string): Product[] {
-    const lookUp = (text: string): Product[] => (text ? this.find(1, [`\t${text}\t`], 10) : []);
+    const lookUp = (text: string): Product[] =>
+      text ? this.find('codes', [`\t${text}\t`], 10) : [];
     const exact = lookUp(fold(code));
     return exact.length > 0 ? exact : [...new Set(gtinsOf(code, type).flatMap(lookUp))];
   }
@@ -138,12 +78,11 @@ export class Catalogue {
     return this.inTurn(() => this.download(progress));
   }
 
-  private find(column: number, words: string[], limit: number): Product[] {
+  private find(column: 'words' | 'codes', words: string[], limit: number): Product[] {
     const found: string[] = [];
-    for (const page of this.pages)
-      if (found.length < limit) found.push(...page.matches(column, words));
-    return found.slice(0, limit).flatMap((json) => {
-      if (!this.parsed.has(json)) this.parsed.set(json, readStored(storedProduct, json));
+    for (const page of this.pages) found.push(...page.matches(column, words, limit - found.length));
+    return found.flatMap((json) => {
+      if (!this.parsed.has(json)) this.parsed.set(json, readProduct(json));
       return this.parsed.get(json) ?? [];
     });
   }
@@ -186,7 +125,7 @@ export class Catalogue {
   ): Promise<void> {
     const kept = (epoch === this.epoch ? this.pages : [])
       .flatMap((page) => page.entries())
-      .filter((entry) => !changes.has(entry.split('\t', 2)[1] ?? ''));
+      .filter((entry) => !changes.has(idOfEntry(entry)));
     const added = [...changes.values()].filter((item) => !item.archived).map(toEntry);
     const pages = chunks([...kept, ...added].sort(), PAGE_SIZE).map(Page.of);
     const writes = Array.from(

@@ -38,17 +38,19 @@ function Held({ tenders, total }: { tenders: Tender[]; total: number }) {
 }
 
 export function Payment({ back, openCart }: { back: () => void; openCart?: () => void }) {
-  const { ringing, selling } = useWorkspace().till;
+  const { ringing, selling, turn } = useWorkspace().till;
   const report = useReport();
   const lines = useTill(({ cart }) => cart.lines);
   const held = useTill(({ cart }) => cart.tenders);
-  const busy = useTill(({ turn }) => turn.taken);
+  // An offline sale is saved too quickly for a spinner to be worth drawing.
+  const busy = useTill(({ turn, sync }) => turn.taken && sync.online);
   const credit: Tender['method'][] = useCan('pos.credit') ? ['credit'] : [];
   const [method, setMethod] = useState<Tender['method']>('cash');
   const total = saleTotal(lines);
   const due = total - tendered(held, 'mobile_money');
 
   async function pay(last?: Tender, customer?: Customer): Promise<void> {
+    if (turn.taken) return;
     const outcome = await selling.pay(last, customer);
     report(outcome.ok ? undefined : outcome.problem);
   }

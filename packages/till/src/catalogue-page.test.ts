@@ -1,0 +1,37 @@
+import { fold, searchWords } from '@companion/core';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { Page, readProduct, toEntry } from './catalogue-page';
+
+const text = fc.string({ unit: fc.constantFrom(...'abé1 \t\n\u001e\u001f"'), maxLength: 8 });
+
+const productNamed = (name, n) => ({
+  id: `00000000-0000-4000-8000-${String(n).padStart(12, '0')}`,
+  sku: 'S',
+  barcode: null,
+  name,
+  price: n,
+  taxRate: '0',
+  kind: 'single',
+  comboItems: [],
+  tracking: 'none',
+  category: 'general',
+  archived: false,
+});
+
+test('a page finds what a plain filter finds, whatever the names hold, and gives its entries back', () => {
+  fc.assert(
+    fc.property(fc.array(text, { minLength: 1 }), text, fc.nat(6), (names, query, limit) => {
+      const products = names.map(productNamed);
+      const page = new Page(Page.of(products.map(toEntry)).text);
+      const words = searchWords(query);
+      const wanted = products.filter(({ name }) =>
+        words.every((word) => fold(name).includes(word)),
+      );
+      expect(page.matches('words', words, limit).map(readProduct)).toEqual(wanted.slice(0, limit));
+      expect(page.entries()).toEqual(products.map(toEntry));
+    }),
+    { seed: 5, numRuns: 500 },
+  );
+});
