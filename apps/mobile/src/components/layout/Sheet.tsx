@@ -1,3 +1,4 @@
+import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,12 +8,13 @@ import { IconButton } from '../Button';
 import { BackContext } from '../screen-context';
 import { Heading } from './Page';
 
-import type { PropsWithChildren } from 'react';
-
 export interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
 }
+
+/** Lets a sheet tell the one beneath it to hide from screen readers, which the browser build does not do. */
+const CoverContext = createContext<((covered: boolean) => void) | undefined>(undefined);
 
 /**
  * A modal that is open while it is mounted: the whole screen on a phone, a panel on a tablet.
@@ -22,12 +24,19 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const colours = useColours();
   const { top, bottom } = useSafeAreaInsets();
   const phone = useSizeClass() === 'phone';
+  const [covered, setCovered] = useState(false);
+  const cover = use(CoverContext);
+  useEffect(() => {
+    cover?.(true);
+    return () => cover?.(false);
+  }, [cover]);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={covered}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
@@ -55,7 +64,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
                 aside={<IconButton icon="close" label="Close" onPress={onClose} />}
               />
             </View>
-            {children}
+            <CoverContext value={setCovered}>{children}</CoverContext>
           </BackContext>
         </View>
       </View>
