@@ -92,6 +92,7 @@ test('a draft is checked, issued and printed, and a name with HTML stays text', 
   await press(page, 'New invoice', 'Save draft');
   await see(page, 'Choose a customer.');
   await see(page, 'Add at least one line.');
+  await see(page, 'Correct what is marked above');
 
   await press(page, /^Customer:/, 'Add a new customer', 'Save draft');
   await see(page, "Enter the customer's name.");

@@ -5,8 +5,7 @@ import { Hint, Text } from '@/components/Text';
 
 import type { Figure } from './use-figures';
 
-/** Two to a row, unless a long amount or large text needs the whole of it. */
-const HALF = { flexGrow: 1, minWidth: '45%', maxWidth: '100%', padding: 12, gap: 4 } as const;
+const HALF = { flexGrow: 1, flexBasis: '45%', padding: 12, gap: 4 } as const;
 
 export function FigureCard({ title, icon, value, onPress, main }: Figure & { main?: boolean }) {
   const look = { size: main ? 'figure' : 'strong', colour: value?.tone } as const;
@@ -16,7 +15,7 @@ export function FigureCard({ title, icon, value, onPress, main }: Figure & { mai
         <Text size="small" colour="secondary">
           {title}
         </Text>
-        <Icon name={icon} size={main ? 22 : 16} colour="accent" />
+        {main && <Icon name={icon} size={22} colour="accent" />}
       </Row>
       {value && 'amount' in value ? (
         <Amount {...look} value={value.amount} />

@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { useFormState, type Control } from 'react-hook-form';
 
+import { Notice } from '@/components/feedback/Notice';
 import { DateField, Field } from '@/components/form/Field';
 import { FormSheet } from '@/components/form/FormSheet';
 import { useOnline } from '@/stores/connection';
@@ -17,6 +19,14 @@ interface Props {
   draft?: Draft;
   onSaved: (id: string) => void;
   onClose: () => void;
+}
+
+/** The fields at fault may be far above the button. */
+function Faults({ control }: { control: Control<Draft, unknown, Draft> }) {
+  const { errors } = useFormState({ control });
+  return (
+    <Notice>{Object.keys(errors).length > 0 && 'Correct what is marked above, then save.'}</Notice>
+  );
 }
 
 export function Editor({ draft, onSaved, onClose }: Props) {
@@ -49,6 +59,7 @@ export function Editor({ draft, onSaved, onClose }: Props) {
           <DateField control={control} name="dueDate" label="Due date" />
           <LinesField control={control} formName={name} />
           <Field control={control} name="note" label="Note (optional)" multiline />
+          <Faults control={control} />
         </>
       )}
     </FormSheet>
