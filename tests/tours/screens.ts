@@ -1,4 +1,7 @@
-import { SCREENS } from '../../apps/mobile/src/navigation/screens';
+import { createRequire } from 'node:module';
+
+// Node takes the app's files for CommonJS.
+const { SCREENS } = createRequire(import.meta.url)('../../apps/mobile/src/navigation/screens.ts');
 
 /** Every screen in the app's own table, by its address, so that a new one is swept without being listed here. */
 export const tours = ['business', 'employee'].map((kind) => ({
