@@ -196,7 +196,7 @@ test('a changed role, a module switched off and a removal take effect without si
   await expect.poll(() => tabs(page)).toEqual(['Home', 'POS', 'More']);
 
   await openMember();
-  await send(office, 'Remove');
+  await send(office, 'Remove', { 'I am sure': true });
   await openTab(page, 'POS');
   await see(page, 'You no longer have access to that workspace.');
   await see(page, `${demo.url}/office`);

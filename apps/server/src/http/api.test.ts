@@ -21,6 +21,25 @@ test('the OpenAPI document lists every route, without a token', async () => {
   );
 });
 
+test('pages carry a strict content policy, and answers are neither cached nor sniffed', async () => {
+  const { app } = await openWorld();
+  const page = Object.fromEntries((await app.request('/office/sign-in')).headers);
+  expect(page).toMatchObject({ 'x-frame-options': 'DENY', 'x-content-type-options': 'nosniff' });
+  expect(page['strict-transport-security']).toContain('max-age');
+  expect(page['content-security-policy'].split('; ')).toEqual(
+    expect.arrayContaining([
+      "default-src 'self'",
+      "script-src 'self' 'wasm-unsafe-eval'",
+      "object-src 'none'",
+    ]),
+  );
+  const answer = Object.fromEntries((await app.request('/api/health')).headers);
+  expect(answer).toMatchObject({
+    'cache-control': 'no-store',
+    'x-content-type-options': 'nosniff',
+  });
+});
+
 test.each([
   ['broken JSON', '{"email":', 422, 'invalid'],
   ['an empty body', '', 422, 'invalid'],

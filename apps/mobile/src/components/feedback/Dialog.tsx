@@ -1,9 +1,10 @@
-import { Modal, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { useColours } from '@/theme';
 
 import { Button } from '../Button';
 import { Card } from '../layout/Card';
+import { Overlay } from '../layout/Overlay';
 import { Text } from '../Text';
 
 import type { PropsWithChildren } from 'react';
@@ -19,14 +20,7 @@ interface Props extends PropsWithChildren {
 export function Dialog({ title, message, cancelLabel = 'Cancel', onCancel, children }: Props) {
   const { scrim, fieldBorder } = useColours();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onCancel}
-    >
+    <Overlay label={title} onClose={onCancel}>
       <ScrollView
         style={{ backgroundColor: scrim }}
         keyboardShouldPersistTaps="handled"
@@ -49,6 +43,6 @@ export function Dialog({ title, message, cancelLabel = 'Cancel', onCancel, child
           <Button look="plain" label={cancelLabel} onPress={onCancel} />
         </Card>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 
 import { Heading, type HeadingProps } from './Page';
+import { Rows } from './Rows';
 import { Scroller } from './Scroller';
 import { usePull } from './use-pull';
 import { Empty, type EmptyProps } from '../feedback/Empty';
@@ -29,15 +29,14 @@ export function List<Item extends { id: string }>(props: Props<Item>) {
   const pull = usePull(listing.refresh);
   return (
     <View style={{ flex: 1, width: '100%', maxWidth: 680, alignSelf: 'center' }}>
-      <FlashList
+      <Rows
+        firstCount={10}
         {...pull}
         data={listing.value}
         keyExtractor={({ id }) => id}
         renderItem={(shown) => item(shown.item)}
         renderScrollComponent={props.editable ? Scroller : undefined}
         onEndReached={listing.more}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 8, paddingBottom: 32 }}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={

@@ -1,20 +1,19 @@
-import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColours, useSizeClass } from '@/theme';
 
 import { IconButton } from '../Button';
 import { BackContext } from '../screen-context';
+import { Overlay } from './Overlay';
 import { Heading } from './Page';
+
+import type { PropsWithChildren } from 'react';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
 }
-
-/** Lets a sheet tell the one beneath it to hide from screen readers, which the browser build does not do. */
-const CoverContext = createContext<((covered: boolean) => void) | undefined>(undefined);
 
 /**
  * A modal that is open while it is mounted: the whole screen on a phone, a panel on a tablet.
@@ -24,22 +23,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const colours = useColours();
   const { top, bottom } = useSafeAreaInsets();
   const phone = useSizeClass() === 'phone';
-  const [covered, setCovered] = useState(false);
-  const cover = use(CoverContext);
-  useEffect(() => {
-    cover?.(true);
-    return () => cover?.(false);
-  }, [cover]);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      aria-hidden={covered}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <View
         style={{
           flex: 1,
@@ -64,10 +49,10 @@ export function Sheet({ title, onClose, children }: SheetProps) {
                 aside={<IconButton icon="close" label="Close" onPress={onClose} />}
               />
             </View>
-            <CoverContext value={setCovered}>{children}</CoverContext>
+            {children}
           </BackContext>
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }

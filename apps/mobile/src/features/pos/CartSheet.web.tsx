@@ -1,5 +1,6 @@
-import { Modal, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
+import { Overlay } from '@/components/layout/Overlay';
 import { useColours } from '@/theme';
 
 import type { CartSheetProps } from './CartSheet';
@@ -10,11 +11,11 @@ export function CartSheet({ onClose, children }: CartSheetProps) {
   const { card, scrim } = useColours();
   const top = { borderTopLeftRadius: 16, borderTopRightRadius: 16, paddingTop: 8 };
   return (
-    <Modal transparent aria-label="Cart" onRequestClose={onClose}>
+    <Overlay label="Cart" onClose={onClose}>
       <View style={{ flex: 1, backgroundColor: scrim }}>
         <Pressable tabIndex={-1} style={{ flex: 1, outlineWidth: 0 }} onPress={onClose} />
         <View style={[top, { height: '80%', backgroundColor: card }]}>{children}</View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,11 +1,11 @@
-import { fromMilli, sumOf, toMilli, type Product, type Refusal } from '@companion/core';
-import { FlashList } from '@shopify/flash-list';
+import { chunks, fromMilli, sumOf, toMilli, type Product, type Refusal } from '@companion/core';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useMoney } from '@/components/Amount';
 import { Empty } from '@/components/feedback/Empty';
 import { SearchInput } from '@/components/form/Input';
 import { Card, Row } from '@/components/layout/Card';
+import { Rows } from '@/components/layout/Rows';
 import { ScanButton } from '@/components/pickers/Scanner';
 import { useCatalogueSearch } from '@/components/pickers/use-catalogue';
 import { Text } from '@/components/Text';
@@ -78,19 +78,33 @@ function Tile({ item }: { item: Product }) {
   );
 }
 
-const tile = ({ item }: { item: Product }) => <Tile item={item} />;
-const idOf = ({ id }: Product): string => id;
+/** Tiles are keyed by place, so a new search changes their words and builds nothing. */
+function TileRow({ row, columns }: { row: Product[]; columns: number }) {
+  return (
+    <View style={{ flexDirection: 'row' }}>
+      {row.map((item, place) => (
+        <View key={place} style={{ width: `${100 / columns}%` }}>
+          <Tile item={item} />
+        </View>
+      ))}
+    </View>
+  );
+}
 
-function useColumns(): number {
-  const { width } = useWindowDimensions();
-  return width >= 1180 ? 4 : width >= 740 ? 3 : 2;
+const placeOf = (_row: Product[], place: number): string => `${place}`;
+
+/** About how many tiles fill the window, beside the cart and under the header. */
+function useGrid(): { columns: number; rows: number } {
+  const { width, height } = useWindowDimensions();
+  const columns = width >= 1180 ? 4 : width >= 740 ? 3 : 2;
+  return { columns, rows: Math.max(3, Math.ceil((height - 150) / 108)) };
 }
 
 export function Products() {
   const { catalogue } = useWorkspace().till;
   const scan = useScan();
-  const columns = useColumns();
-  const { query, products, search, more } = useCatalogueSearch(columns * 8);
+  const { columns, rows } = useGrid();
+  const { query, products, search, more } = useCatalogueSearch(columns * rows);
 
   /** A scanner types its code here too. Enter after a name leaves the results to be tapped. */
   function submit(text: string): void {
@@ -116,16 +130,12 @@ export function Products() {
         </ScanButton>
         <ParkedButton />
       </Row>
-      <FlashList
-        key={columns}
-        data={products}
-        numColumns={columns}
-        drawDistance={60}
-        keyExtractor={idOf}
-        renderItem={tile}
+      <Rows
+        data={chunks(products, columns)}
+        firstCount={rows}
+        keyExtractor={placeOf}
+        renderItem={({ item }) => <TileRow row={item} columns={columns} />}
         onEndReached={more}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: 8 }}
         ListEmptyComponent={
