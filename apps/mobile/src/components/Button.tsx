@@ -1,6 +1,6 @@
-import { ActivityIndicator, Pressable, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, Pressable, View } from 'react-native';
 
-import { useColours } from '@/theme';
+import { themedStyles, useColours } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -20,16 +20,33 @@ export interface ButtonProps {
   compact?: boolean;
 }
 
-const TOUCH: ViewStyle = { minWidth: 44, alignItems: 'center', justifyContent: 'center' };
+const useStyles = themedStyles(({ action, fieldBorder, card }) => ({
+  holder: { gap: 4, maxWidth: '100%' },
+  grow: { flexGrow: 1, flexBasis: 'auto' },
+  target: {
+    minWidth: 44,
+    minHeight: 44,
+    borderRadius: 12,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  compact: { flexDirection: 'row', gap: 8, paddingHorizontal: 12 },
+  full: { flexDirection: 'row', gap: 8, paddingHorizontal: 20, minHeight: 48 },
+  filled: { borderWidth: 1, borderColor: action, backgroundColor: action },
+  outlined: { borderWidth: 1, borderColor: fieldBorder, backgroundColor: card },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+}));
 
 export function Button({ label, onPress, icon, look = 'filled', ...state }: ButtonProps) {
   const { reason, busy, grow, compact } = state;
   const disabled = state.disabled || !!reason;
   const colours = useColours();
+  const styles = useStyles();
   const filled = look === 'filled';
   const ink = filled ? 'onAction' : look === 'danger' ? 'bad' : 'action';
   return (
-    <View style={[{ gap: 4, maxWidth: '100%' }, grow && { flexGrow: 1, flexBasis: 'auto' }]}>
+    <View style={[styles.holder, grow && styles.grow]}>
       <Pressable
         role="button"
         aria-label={label}
@@ -37,20 +54,10 @@ export function Button({ label, onPress, icon, look = 'filled', ...state }: Butt
         disabled={disabled || busy}
         onPress={() => onPress()}
         style={({ pressed }) => [
-          TOUCH,
-          {
-            minHeight: compact ? 44 : 48,
-            paddingHorizontal: compact ? 12 : 20,
-            borderRadius: 12,
-            gap: 8,
-            flexDirection: 'row',
-            opacity: disabled ? 0.45 : pressed ? 0.7 : 1,
-          },
-          look !== 'plain' && {
-            borderWidth: 1,
-            borderColor: filled ? colours.action : colours.fieldBorder,
-            backgroundColor: filled ? colours.action : colours.card,
-          },
+          styles.target,
+          compact ? styles.compact : styles.full,
+          look !== 'plain' && (filled ? styles.filled : styles.outlined),
+          disabled ? styles.disabled : pressed && styles.pressed,
         ]}
       >
         {busy ? (
@@ -79,6 +86,7 @@ interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disab
 }
 
 export function IconButton({ label, icon, onPress, disabled, outlined, badge }: IconButtonProps) {
+  const styles = useStyles();
   const colours = useColours();
   return (
     <Pressable
@@ -87,13 +95,9 @@ export function IconButton({ label, icon, onPress, disabled, outlined, badge }: 
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [
-        TOUCH,
-        { minHeight: 44, borderRadius: 12, opacity: disabled ? 0.45 : pressed ? 0.6 : 1 },
-        outlined && {
-          borderWidth: 1,
-          borderColor: colours.fieldBorder,
-          backgroundColor: colours.card,
-        },
+        styles.target,
+        outlined && styles.outlined,
+        disabled ? styles.disabled : pressed && styles.pressed,
       ]}
     >
       <Icon name={icon} size={22} colour={outlined ? 'action' : 'secondary'} />

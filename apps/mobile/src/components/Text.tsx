@@ -1,17 +1,20 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { TYPE, useColours, type Colours } from '@/theme';
+import { themedStyles, TYPE, type Colours } from '@/theme';
 
 export interface Props extends TextProps {
   size?: keyof typeof TYPE;
   colour?: keyof Colours;
 }
 
+const useInks = themedStyles((colours) =>
+  Object.fromEntries(
+    Object.entries(colours).map(([role, color]) => [role, { color, flexShrink: 1 }]),
+  ),
+);
+
 export function Text({ size = 'body', colour = 'text', style, ...rest }: Props) {
-  const colours = useColours();
-  return (
-    <NativeText style={[TYPE[size], { color: colours[colour], flexShrink: 1 }, style]} {...rest} />
-  );
+  return <NativeText style={[TYPE[size], useInks()[colour], style]} {...rest} />;
 }
 
 /** Small, quiet text: a date, a hint or a note. */

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 const LIGHT = {
   page: '#F4F6F8',
@@ -52,20 +52,30 @@ const DARK: Colours = {
 
 export type Tone = 'good' | 'waiting' | 'bad' | 'action' | 'quiet';
 
-export const TYPE = {
+export const TYPE = StyleSheet.create({
   figure: { fontSize: 28, fontWeight: '700' },
   title: { fontSize: 20, fontWeight: '600' },
   strong: { fontSize: 16, fontWeight: '600' },
   body: { fontSize: 16 },
   small: { fontSize: 14 },
   label: { fontSize: 12, fontWeight: '500' },
-} as const;
+});
 
 export const RAISED = { boxShadow: '0 4px 12px #0C122029' };
 
 export const ModeContext = createContext<'light' | 'dark'>('light');
 
 export const useColours = (): Colours => (use(ModeContext) === 'dark' ? DARK : LIGHT);
+
+/** Styles that are built once for each theme. A browser applies these far faster than inline ones. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colours: Colours) => Styles,
+): () => Styles {
+  const built = { light: StyleSheet.create(build(LIGHT)), dark: StyleSheet.create(build(DARK)) };
+  return function useStyles() {
+    return built[use(ModeContext)];
+  };
+}
 
 export function useSizeClass(): 'phone' | 'medium' | 'wide' {
   const { width } = useWindowDimensions();

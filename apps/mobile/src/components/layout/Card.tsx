@@ -1,6 +1,6 @@
 import { Pressable, View, type ViewProps } from 'react-native';
 
-import { RAISED, useColours } from '@/theme';
+import { RAISED, themedStyles } from '@/theme';
 
 import { Hint, Text } from '../Text';
 
@@ -10,23 +10,32 @@ interface Props extends ViewProps {
   raised?: boolean;
 }
 
-export function Card({ onPress, selected, raised, style, ...rest }: Props) {
-  const colours = useColours();
-  const look = {
+const useStyles = themedStyles(({ border, card, action, actionFill }) => ({
+  card: {
     padding: 16,
     gap: 8,
     borderRadius: 16,
     borderWidth: 1,
-    borderColor: selected ? colours.action : raised ? colours.card : colours.border,
-    backgroundColor: selected ? colours.actionFill : colours.card,
-    ...(raised && RAISED),
-  };
-  if (!onPress) return <View style={[look, style]} {...rest} />;
+    borderColor: border,
+    backgroundColor: card,
+  },
+  selected: { borderColor: action, backgroundColor: actionFill },
+  raised: { borderColor: card, ...RAISED },
+  pressed: { opacity: 0.7 },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12 },
+  wrap: { flexWrap: 'wrap', gap: 8 },
+  rule: { height: 1, backgroundColor: border },
+}));
+
+export function Card({ onPress, selected, raised, style, ...rest }: Props) {
+  const styles = useStyles();
+  const look = [styles.card, raised && styles.raised, selected && styles.selected, style];
+  if (!onPress) return <View style={look} {...rest} />;
   return (
     <Pressable
       role="button"
       onPress={() => onPress()}
-      style={({ pressed }) => [look, style, pressed && { opacity: 0.7 }]}
+      style={({ pressed }) => [look, pressed && styles.pressed]}
       {...rest}
     />
   );
@@ -34,19 +43,11 @@ export function Card({ onPress, selected, raised, style, ...rest }: Props) {
 
 /** With `wrap`, what does not fit goes onto the next line. */
 export function Row({ style, wrap, ...rest }: ViewProps & { wrap?: boolean }) {
-  return (
-    <View
-      style={[
-        { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12 },
-        wrap && { flexWrap: 'wrap', gap: 8 },
-        style,
-      ]}
-      {...rest}
-    />
-  );
+  const styles = useStyles();
+  return <View style={[styles.row, wrap && styles.wrap, style]} {...rest} />;
 }
 
-export const Rule = () => <View style={{ height: 1, backgroundColor: useColours().border }} />;
+export const Rule = () => <View style={useStyles().rule} />;
 
 /** A labelled value on a card. An empty one is left out. */
 export function Fact({ label, children }: { label: string; children?: string | null }) {

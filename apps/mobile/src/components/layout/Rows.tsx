@@ -5,7 +5,11 @@ import type { FlatListProps } from 'react-native';
 
 export type RowsProps<Item> = Pick<
   FlatListProps<Item>,
-  'keyExtractor' | 'contentContainerStyle' | 'keyboardDismissMode' | 'refreshing'
+  | 'keyExtractor'
+  | 'onEndReachedThreshold'
+  | 'contentContainerStyle'
+  | 'keyboardDismissMode'
+  | 'refreshing'
 > &
   Pick<FlashListProps<Item>, 'data' | 'renderScrollComponent'> & {
     renderItem: (shown: { item: Item }) => ReactElement;

@@ -12,7 +12,7 @@ export const Rows = <Item,>({
     keyboardShouldPersistTaps="handled"
     initialNumToRender={firstCount}
     windowSize={3}
-    onEndReachedThreshold={0.2}
+    onEndReachedThreshold={0.5}
     {...props}
   />
 );

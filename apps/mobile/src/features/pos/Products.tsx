@@ -9,8 +9,8 @@ import { Rows } from '@/components/layout/Rows';
 import { ScanButton } from '@/components/pickers/Scanner';
 import { useCatalogueSearch } from '@/components/pickers/use-catalogue';
 import { Text } from '@/components/Text';
-import { useTill, useWorkspace } from '@/providers/workspace';
-import { useColours } from '@/theme';
+import { useFromTill, useTill, useWorkspace } from '@/providers/workspace';
+import { themedStyles } from '@/theme';
 
 import { CartTotal } from './CartBar';
 import { Messages, useReport } from './messages';
@@ -25,14 +25,26 @@ const TILE_NOTES: Partial<Record<Refusal['code'], string>> = {
   allocation: 'No allocation left',
 };
 
-const BADGE = {
-  minWidth: 20,
-  paddingHorizontal: 6,
-  lineHeight: 18,
-  borderRadius: 9,
-  overflow: 'hidden',
-  textAlign: 'center',
-} as const;
+const TILE_HEIGHT = 100;
+
+const useStyles = themedStyles(({ action }) => ({
+  row: { flexDirection: 'row', paddingVertical: 4, gap: 8 },
+  tile: { flex: 1, minHeight: TILE_HEIGHT, padding: 12, gap: 4 },
+  gap: { flex: 1, paddingHorizontal: 13 },
+  name: { flexGrow: 1 },
+  badge: {
+    position: 'absolute',
+    top: -5,
+    right: -3,
+    minWidth: 24,
+    paddingHorizontal: 6,
+    lineHeight: 22,
+    borderRadius: 11,
+    overflow: 'hidden',
+    textAlign: 'center',
+    backgroundColor: action,
+  },
+}));
 
 function quantityInCart({ cart }: Till, id: string): number {
   return sumOf(cart.lines, (line) => (line.productId === id ? toMilli(line.qty) : 0));
@@ -42,12 +54,13 @@ function Tile({ item }: { item: Product }) {
   const { ringing } = useWorkspace().till;
   const report = useReport();
   const money = useMoney();
-  const { action } = useColours();
+  const styles = useStyles();
   const milli = useTill((till) => quantityInCart(till, item.id));
-  const note = useTill((till) => {
-    const refusal = till.sync.online ? undefined : till.offlineRefusalOf(item);
-    return refusal && TILE_NOTES[refusal.code];
-  });
+  const refusal = useFromTill(
+    ({ sync, ledger }) => sync.online || ledger.version,
+    (till) => (till.sync.online ? undefined : till.offlineRefusalOf(item)),
+  );
+  const note = refusal && TILE_NOTES[refusal.code];
   const [price, qty] = [money(item.price), milli > 0 && fromMilli(milli)];
   return (
     <Card
@@ -56,9 +69,9 @@ function Tile({ item }: { item: Product }) {
         .join(', ')}
       selected={milli > 0}
       onPress={() => report(ringing.add(item))}
-      style={{ margin: 4, padding: 12, minHeight: 100, flex: 1, gap: 4 }}
+      style={styles.tile}
     >
-      <Text size="small" numberOfLines={2} style={{ flexGrow: 1 }}>
+      <Text size="small" numberOfLines={2} style={styles.name}>
         {item.name}
       </Text>
       {!!note && (
@@ -66,27 +79,28 @@ function Tile({ item }: { item: Product }) {
           {note}
         </Text>
       )}
-      <Row style={{ gap: 4, flexWrap: 'wrap' }}>
-        <Text size="strong">{price}</Text>
-        {qty && (
-          <Text size="label" colour="onAction" style={[BADGE, { backgroundColor: action }]}>
-            {qty}
-          </Text>
-        )}
-      </Row>
+      <Text size="strong">{price}</Text>
+      {qty && (
+        <Text size="label" colour="onAction" style={styles.badge}>
+          {qty}
+        </Text>
+      )}
     </Card>
   );
 }
 
 /** Tiles are keyed by place, so a new search changes their words and builds nothing. */
 function TileRow({ row, columns }: { row: Product[]; columns: number }) {
+  const styles = useStyles();
   return (
-    <View style={{ flexDirection: 'row' }}>
-      {row.map((item, place) => (
-        <View key={place} style={{ width: `${100 / columns}%` }}>
-          <Tile item={item} />
-        </View>
-      ))}
+    <View style={styles.row}>
+      {Array.from({ length: columns }, (_, place) =>
+        row[place] ? (
+          <Tile key={place} item={row[place]} />
+        ) : (
+          <View key={place} style={styles.gap} />
+        ),
+      )}
     </View>
   );
 }
@@ -97,7 +111,10 @@ const placeOf = (_row: Product[], place: number): string => `${place}`;
 function useGrid(): { columns: number; rows: number } {
   const { width, height } = useWindowDimensions();
   const columns = width >= 1180 ? 4 : width >= 740 ? 3 : 2;
-  return { columns, rows: Math.max(3, Math.ceil((height - 150) / 108)) };
+  return {
+    columns,
+    rows: Math.max(3, Math.ceil((height - (width < 600 ? 285 : 155)) / (TILE_HEIGHT + 8))),
+  };
 }
 
 export function Products() {
@@ -136,8 +153,9 @@ export function Products() {
         keyExtractor={placeOf}
         renderItem={({ item }) => <TileRow row={item} columns={columns} />}
         onEndReached={more}
+        onEndReachedThreshold={0.01}
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: 8 }}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 2 }}
         ListEmptyComponent={
           <Empty
             icon="search-outline"

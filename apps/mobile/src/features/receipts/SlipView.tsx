@@ -7,42 +7,37 @@ import { Card, Row } from '@/components/layout/Card';
 import { MaskContext } from '@/components/screen-context';
 import { Text } from '@/components/Text';
 import { useWorkspace } from '@/providers/workspace';
-import { useColours } from '@/theme';
+import { themedStyles } from '@/theme';
 
 /** The screen masks its figures under Hide amounts; what is printed or shared never does. */
 export type MakeSlip = (show: ShowFigure) => Slip;
 
+const useStyles = themedStyles(({ fieldBorder }) => ({
+  rule: { height: 1, marginVertical: 6, opacity: 0.5, backgroundColor: fieldBorder },
+  centre: { textAlign: 'center' },
+  detail: { paddingLeft: 12 },
+  pair: { alignItems: 'flex-end' },
+  figure: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+}));
+
 function SlipLine({ row, reveal }: { row: SlipRow; reveal?: () => void }) {
-  const { fieldBorder } = useColours();
-  if (row.kind === 'rule')
-    return (
-      <View style={{ height: 1, marginVertical: 6, opacity: 0.5, backgroundColor: fieldBorder }} />
-    );
-  const size = row.strong ? 'strong' : 'small';
-  if (row.kind === 'centre' || !row.figure) {
-    const indented = row.kind === 'line' && row.detail;
-    return (
-      <Text
-        size={size}
-        colour={indented ? 'quiet' : 'text'}
-        style={[row.kind === 'centre' && { textAlign: 'center' }, indented && { paddingLeft: 12 }]}
-      >
-        {row.text}
-      </Text>
-    );
-  }
-  const colour = row.detail ? 'quiet' : 'text';
+  const styles = useStyles();
+  if (row.kind === 'rule') return <View style={styles.rule} />;
+  const detail = row.kind === 'line' && row.detail;
+  const look = {
+    size: row.strong ? 'strong' : 'small',
+    colour: detail ? 'quiet' : 'text',
+  } as const;
+  const words = (
+    <Text {...look} style={row.kind === 'centre' ? styles.centre : detail && styles.detail}>
+      {row.text}
+    </Text>
+  );
+  if (row.kind === 'centre' || !row.figure) return words;
   return (
-    <Row style={{ alignItems: 'flex-end', paddingLeft: row.detail ? 12 : 0 }}>
-      <Text size={size} colour={colour}>
-        {row.text}
-      </Text>
-      <Text
-        size={size}
-        colour={colour}
-        onPress={reveal}
-        style={{ flexShrink: 0, fontVariant: ['tabular-nums'] }}
-      >
+    <Row style={styles.pair}>
+      {words}
+      <Text {...look} style={styles.figure} onPress={reveal}>
         {row.figure}
       </Text>
     </Row>
