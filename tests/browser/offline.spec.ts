@@ -97,6 +97,29 @@ test('a failed device write shows no receipt, and an unanswered sale waits for F
   expect(await salesOnServer(demo, 2)).toMatchObject([{ total: 6500 }]);
 });
 
+test('a proxy that fails every upload is retried at a falling rate, and the till stays online', async ({
+  demo,
+}) => {
+  const page = await demo.launch({ serviceWorkers: 'block' });
+  await startShift(page, demo.url);
+  await goOffline(page);
+  await sellForCash(page, 'Bread');
+  let uploads = 0;
+  await page.route(
+    '**/api/sales/sync-batch',
+    (route) => ++uploads && route.fulfill({ status: 503 }),
+  );
+  await page.context().setOffline(false);
+  await expect(button(page, /^This shift. Online/)).toBeVisible();
+  await press(page, 'Sync centre, 1 unsynced');
+  await see(page, 'The server is not available just now.');
+  await page.waitForTimeout(5000);
+  expect(uploads).toBeLessThan(6);
+  await page.unrouteAll();
+  await press(page, 'Retry all');
+  await see(page, 'All synced');
+});
+
 test('field case 2: a second tab waits for the first, and three sales upload once', async ({
   demo,
 }) => {

@@ -63,7 +63,11 @@ export function createDevice(api) {
     if (device.full && grows) throw new Error('The disk is full');
     change();
   }
-  const disk = { read: async (get) => get(), write: async (change) => writeNow(change), writeNow };
+  async function write(change) {
+    writeNow(change);
+    await device.afterWrite?.();
+  }
+  const disk = { read: async (get) => get(), write, writeNow };
   let running;
   device.launch = async () => {
     running?.sync.pause();

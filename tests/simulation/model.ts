@@ -84,10 +84,11 @@ export class Model {
     const waiting = till.ledger.unconfirmed?.id;
     if (unpaid?.some(({ id }) => this.receipts.has(id) && id !== waiting))
       this.broken = 'A paid cart came back';
-    till.subscribe(() => {
-      const { receipt } = till.selling;
+    const look = () => {
+      const { record: receipt, recovered } = till.selling.receipt ?? {};
       if (app.dead || !receipt || receipt === shown) return;
       shown = receipt;
+      if (recovered && this.receipts.has(receipt.id)) return;
       if (this.receipts.has(receipt.id)) this.broken = 'One sale got two receipts';
       const { sale, receiptNumber: number } = structuredClone(receipt);
       this.receipts.set(receipt.id, {
@@ -96,13 +97,15 @@ export class Model {
         tenantId: member.tenantId,
         userId: member.userId,
         stores: phone.stores.get(member),
-        terms: till.ledger.usage.terms,
+        terms: till.ledger.usage.terms?.id === sale.shiftId ? till.ledger.usage.terms : undefined,
         // A clock set back while the app is closed can hide hours; the stamp must still be inside the window.
-        at: phone.setBack ? Date.parse(sale.createdAt) : this.timeline.now,
+        at: phone.setBack || recovered ? Date.parse(sale.createdAt) : this.timeline.now,
       });
       this.denied.delete(receipt.id);
       this.unchecked = true;
-    });
+    };
+    look();
+    till.subscribe(look);
   }
 
   check = () => {

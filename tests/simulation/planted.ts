@@ -11,7 +11,7 @@ export const PLANTED = {
   'a receipt before the write': [
     `${TILL}/selling.ts`,
     'const { ledger, clock, cart } = this.parts;',
-    '$& this.receipt = record; this.parts.changed();',
+    '$& this.receipt = { record }; this.parts.changed();',
   ],
   'no duplicate check on the server': [
     'apps/server/src/sales/intake.ts',
@@ -21,7 +21,7 @@ export const PLANTED = {
   'an outbox cleared on 401': [
     `${TILL}/outbox.ts`,
     'if (stopsUploads(failure)) return failure;',
-    "if (failure.kind === 'unauthorized') await settle(batch, (item) => ({ ...item, upload: 'done' })); $&",
+    "if (failure.kind === 'unauthorized') await settle(parts, batch, (item) => ({ ...item, upload: 'done' })); $&",
   ],
   'an item dropped when its retries run out': [
     `${TILL}/outbox.ts`,

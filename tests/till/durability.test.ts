@@ -63,6 +63,17 @@ describe('an upload', () => {
     ]);
   });
 
+  test('that is too slow for the link shrinks, and neither holds up cash nor takes the till offline', async () => {
+    const { link, till, onServer, report } = await openShift();
+    for (let count = 0; count < 60; count++) await sell(till, 'MATCHES');
+    await till.moveCash({ direction: 'out', amount: 500, reason: 'Airtime' });
+    link.reply = ({ body }) => body.sales?.length > 10 && 'timeout';
+    await till.sync.run();
+    expect([till.sync.online, (await report()).cashOut]).toEqual([true, 500]);
+    for (let round = 0; round < 8; round++) await till.sync.run();
+    expect(await onServer()).toHaveLength(60);
+  });
+
   test('of a departed cashier’s queue by a manager keeps the sales the cashier’s', async () => {
     const { till, world, reconnect, onServer } = await openShift();
     const { id } = await sell(till, 'MILK');
@@ -95,6 +106,20 @@ describe('on the device', () => {
     expect(till.ringing.park()).toEqual({ code: 'storage' });
     device.full = false;
     expect((await payExact(till)).value.receiptNumber).toBe('R1-1-0001');
+  });
+
+  test('a commit that is stored but reports an error gives its receipt, whatever is written next', async () => {
+    const { till, device } = await openShift();
+    device.afterWrite = async () => {
+      device.afterWrite = undefined;
+      void till.sync.run();
+      await new Promise((resolve) => setTimeout(resolve, 20));
+      throw new Error('I/O error');
+    };
+    const numbers = [await sell(till, 'MILK'), await sell(till, 'MILK')].map(
+      (one) => one.receiptNumber,
+    );
+    expect(numbers).toEqual(['R1-1-0001', 'R1-1-0002']);
   });
 
   test.each([

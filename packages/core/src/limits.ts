@@ -1,5 +1,6 @@
 export const LIMITS = {
   lines: 1_000,
+  tenders: 20,
   batch: 100,
   jsonBytes: 5 * 1024 * 1024,
   fileBytes: 20 * 1024 * 1024,

@@ -44,6 +44,11 @@ export class Cart {
     this.discard(this.id);
   }
 
+  /** Mobile money that is noted belongs to a customer, even with no line beside it. */
+  get empty(): boolean {
+    return this.lines.length === 0 && this.tenders.length === 0;
+  }
+
   set({ lines = this.lines, tenders = this.tenders }: Partial<Contents>, id = this.id): void {
     Object.assign(this, { id, lines, tenders });
     // If this fails selling goes on: only recovery of this cart after a crash is lost.

@@ -15,23 +15,27 @@ const FIELDS = [
   'tracking',
   'category',
   'kind',
+  'archived',
 ] as const;
 const storedProduct = z
   .array(z.unknown())
-  .transform((values): unknown => ({
-    ...Object.fromEntries(FIELDS.map((name, index) => [name, values[index]])),
-    archived: false,
-  }))
+  .transform((values): unknown =>
+    Object.fromEntries(FIELDS.map((name, index) => [name, values[index]])),
+  )
   .pipe(product);
 
 export const readProduct = (json: string): Product | undefined => readStored(storedProduct, json);
 
-/** A product as one line: folded text to search, exact codes, then its JSON. */
+/**
+ * A product as one line: folded text to search, exact codes, then its JSON. An archived one is
+ * found by its id alone, because a combo may still hold it.
+ */
 export function toEntry(item: Product): string {
-  const codes = [item.id, fold(item.sku), fold(item.barcode ?? ''), ...gtinsOf(item.barcode ?? '')];
+  const [sku, barcode] = [item.sku, item.barcode ?? ''];
+  const codes = item.archived ? [] : [fold(sku), fold(barcode), ...gtinsOf(barcode)];
   return [
-    fold(`${item.name} ${item.sku} ${item.barcode ?? ''}`),
-    `\t${codes.join('\t')}\t`,
+    item.archived ? '' : fold(`${item.name} ${sku} ${barcode}`),
+    `\t${[item.id, ...codes].join('\t')}\t`,
     JSON.stringify(FIELDS.map((name) => item[name])),
   ].join('\u001f');
 }
@@ -78,6 +82,7 @@ export class Page {
       if (hit < 0) break;
       const start = lines.lastIndexOf('\n', hit - 1) + 1;
       from = after(lines, hit);
+      if (lines[hit] === '\n') continue;
       if (!others.every((word) => lines.slice(start, from).includes(word))) continue;
       for (; line < start; line = after(lines, line)) json = after(products, json);
       found.push(products.slice(json, after(products, json)));

@@ -126,7 +126,7 @@ export class Catalogue {
     const kept = (epoch === this.epoch ? this.pages : [])
       .flatMap((page) => page.entries())
       .filter((entry) => !changes.has(idOfEntry(entry)));
-    const added = [...changes.values()].filter((item) => !item.archived).map(toEntry);
+    const added = [...changes.values()].map(toEntry);
     const pages = chunks([...kept, ...added].sort(), PAGE_SIZE).map(Page.of);
     const writes = Array.from(
       { length: Math.max(pages.length, this.pages.length) },

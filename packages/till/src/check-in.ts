@@ -39,7 +39,7 @@ export async function checkIn(
     if (live && live === ledger.shift) {
       const [ended, offlineStopped] = [!shift || shift.status === 'closed', !shift?.offlineAllowed];
       if (ended || offlineStopped !== !!live.offlineStopped)
-        news.push({ ...live, ended, offlineStopped });
+        news.push({ ...live, ended, endedElsewhere: ended && !closing, offlineStopped });
     }
     return [...news, clock.read()];
   });

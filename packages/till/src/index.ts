@@ -25,7 +25,7 @@ export type { PriceChange } from './pricing';
 export { awaitsReview, factsOf, hasReceipt, readStored } from './records';
 export type { SaleRecord, SyncItem, WorkRecord } from './records';
 export { Requests } from './requests';
-export type { Checkout } from './selling';
+export type { Checkout, Shown } from './selling';
 export type { NewWork } from './work';
 
 export interface Till extends Pick<Parts, 'ledger' | 'catalogue' | 'cart' | 'turn'> {
@@ -48,15 +48,14 @@ export interface Till extends Pick<Parts, 'ledger' | 'catalogue' | 'cart' | 'tur
   subscribe(listener: () => void): () => void;
 }
 
-/** A crash between a sale's commit and the cart's must not bring back a paid cart. */
-async function openCart(ports: Ports, ledger: Ledger, changed: () => void): Promise<Cart> {
-  const cart = new Cart(ports, changed);
+/** A crash between a sale's commit and the cart's must not bring back a paid cart. Gives that sale. */
+async function mendCart({ ports, ledger, cart }: Parts): Promise<SaleRecord | undefined> {
   const sold = await ledger.find(cart.id);
   if (sold?.kind === 'sale' && sold.state !== 'unconfirmed')
     cart.renew(hasReceipt(sold) ? {} : cart);
   else if (ledger.damaged.has(cart.id)) cart.renew();
   for (const { id } of cart.parked) if (await ports.journal.get(id)) cart.discard(id);
-  return cart;
+  return sold?.kind === 'sale' && hasReceipt(sold) ? sold : undefined;
 }
 
 /** Opens one membership's till from the device alone. Call `sync.run()` to reach the server. */
@@ -67,11 +66,14 @@ export async function openTill(ports: Ports): Promise<Till> {
   const catalogue = new Catalogue(ports);
   await Promise.all([ledger.load(), catalogue.load()]);
 
-  const cart = await openCart(ports, ledger, changed);
+  const cart = new Cart(ports, changed);
   const clock = new TrustedClock(ports.time, ledger.clock);
   const turn = new Turn(changed);
   const parts: Parts = { ports, ledger, catalogue, cart, clock, turn, changed };
   const sync = new Sync(parts);
+  const selling = new Selling(parts, sync);
+  const record = await mendCart(parts);
+  if (record) selling.receipt = { record, recovered: true };
   return {
     ledger,
     catalogue,
@@ -79,7 +81,7 @@ export async function openTill(ports: Ports): Promise<Till> {
     turn,
     sync,
     ringing: new Ringing(parts, sync),
-    selling: new Selling(parts, sync),
+    selling,
     work: new Work(parts, sync),
     async prepare(request, progress) {
       const refusal = await prepare(parts, request, progress);

@@ -1,6 +1,7 @@
 import { takingTurns } from '@companion/core';
 
 import {
+  awaitsReview,
   isSyncItem,
   isUnsynced,
   type ClockRecord,
@@ -20,7 +21,7 @@ const REPLACEABLE = ['clock', 'contact'];
 
 /** The journal as the till sees it. Memory changes only after a commit has succeeded. */
 export class Ledger {
-  /** Whatever is unsettled, every entry of the live shift, and what has settled since launch. */
+  /** Whatever is unsettled, every entry of the live shift, and what has settled since it began. */
   readonly items = new Map<string, SyncItem>();
   /** The items that exist only on this device. */
   readonly unsynced = new Map<string, SyncItem>();
@@ -30,6 +31,8 @@ export class Ledger {
   version = 0;
   shift?: ShiftRecord;
   usage = new ShiftUsage();
+  /** The code of a shift that has just been closed from another device. */
+  closedElsewhere?: string;
   clock?: ClockRecord;
   contact?: ContactRecord;
   private readonly inTurn = takingTurns();
@@ -43,6 +46,11 @@ export class Ledger {
   /** The sale that was sent online and has had no answer. */
   get unconfirmed(): SaleRecord | undefined {
     return this.waiting.values().next().value;
+  }
+
+  /** What exists only on this device, unreadable records included. */
+  get unsyncedCount(): number {
+    return this.unsynced.size + [...this.damaged.values()].filter(({ open }) => open).length;
   }
 
   async load(): Promise<void> {
@@ -155,8 +163,12 @@ export class Ledger {
   private applyShift(record: ShiftRecord): void {
     if (record.ended && record.id !== this.shift?.id) return;
     this.shift = record.ended ? undefined : record;
-    if (this.shift?.terms?.id !== this.usage.terms?.id)
-      this.usage = new ShiftUsage(this.shift?.terms);
+    this.closedElsewhere = record.endedElsewhere ? record.terms?.code : undefined;
+    if (this.shift?.terms?.id === this.usage.terms?.id) return;
+    this.usage = new ShiftUsage(this.shift?.terms);
+    if (!this.shift) return;
+    for (const item of this.items.values())
+      if (!isUnsynced(item) && !awaitsReview(item)) this.items.delete(item.id);
   }
 
   private applyItem(item: SyncItem): void {

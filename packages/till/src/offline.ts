@@ -1,5 +1,7 @@
 import { checkOfflineSale, type Refusal, type SaleLine } from '@companion/core';
 
+import { WARN_AT_SHARE_LEFT } from './usage';
+
 import type { Parts } from './parts';
 
 /** Why these lines may not be sold offline now. With no lines, why nothing may be. */
@@ -16,7 +18,6 @@ export function offlineRefusal(
 }
 
 const WARN_BEFORE_MS = 2 * 3_600_000;
-const WARN_AT_SHARE_LEFT = 0.2;
 
 /** What the banner says of the shift's offline authorization. */
 export interface Standing {
@@ -26,16 +27,19 @@ export interface Standing {
   /** Null where the shift has no offline total. */
   amountLeft: number | null;
   runningOut: boolean;
+  /** How many products are near the end of their allocation. */
+  lowAllocations: number;
 }
 
 export function standingOf(parts: Parts): Standing {
-  const { terms, offlineTotal } = parts.ledger.usage;
+  const { terms, offlineTotal, runningLow } = parts.ledger.usage;
   const msLeft = terms ? Date.parse(terms.offlineExpiresAt) - parts.clock.read().highWater : 0;
   const limit = terms?.maxOfflineTotal ?? null;
   const left = (limit ?? Infinity) - offlineTotal;
   return {
     blocked: offlineRefusal(parts, []),
     msLeft,
+    lowAllocations: runningLow.size,
     amountLeft: limit === null ? null : Math.max(0, left),
     runningOut: msLeft <= WARN_BEFORE_MS || (limit !== null && left <= limit * WARN_AT_SHARE_LEFT),
   };

@@ -9,7 +9,7 @@ import {
 } from '@companion/core';
 
 import { hasReceipt, isQueued, type SyncItem } from './records';
-import { laneOf, upload, uploadDamaged } from './uploads';
+import { laneOf, upload, uploadDamaged, type Lane } from './uploads';
 
 import type { Parts } from './parts';
 
@@ -41,20 +41,14 @@ export function afterVerdict(item: SyncItem, verdict?: Verdict): SyncItem {
     : settled;
 }
 
-function batchesOf(items: SyncItem[]): SyncItem[][] {
-  return (['sales', 'entries', 'work'] as const).flatMap((lane) => {
-    const batches: SyncItem[][] = [];
-    let lines = 0;
-    for (const item of items.filter((candidate) => laneOf(candidate) === lane)) {
-      const size = item.kind === 'sale' ? item.sale.lines.length : 1;
-      const last = lane === 'work' ? undefined : batches.at(-1);
-      const fits = !!last && last.length < LIMITS.batch && lines + size <= LINES_AT_ONCE;
-      lines = fits ? lines + size : size;
-      if (fits) last.push(item);
-      else batches.push([item]);
-    }
-    return batches;
+/** Takes the next batch off the front of one lane's queue. */
+function takeBatch(queue: SyncItem[], most: number): SyncItem[] {
+  let lines = 0;
+  const over = queue.findIndex((item, index) => {
+    lines += item.kind === 'sale' ? item.sale.lines.length : 1;
+    return index > 0 && (index >= most || lines > LINES_AT_ONCE || item.kind === 'work');
   });
+  return queue.splice(0, over < 0 ? queue.length : over);
 }
 
 /** None of these counts against an item, and nothing more can go until it passes. */
@@ -64,60 +58,88 @@ export const stopsUploads = ({ kind }: Failure): boolean =>
 export interface Drain {
   api: Client;
   failedToo: boolean;
-  /** Leaves out drafts and captures, which must go under their own author's name. */
-  entriesOnly: boolean;
+  lanes: Lane[];
+  /** The most items in a batch. It shrinks when a batch gets no answer, and grows back. */
+  pace: { batch: number };
+  /** The server has just answered, so a silence is about what was sent, and other lanes may go on. */
+  reached: boolean;
   progress(done: number, total: number): void;
 }
 
-/** Uploads what is queued. Only a reply that names a record settles it; nothing is ever dropped. */
-export async function drain(
+/** A draft that was edited on its way keeps its newer self. */
+async function settle(
   { ledger, ports }: Parts,
-  { api, failedToo, entriesOnly, progress }: Drain,
+  batch: SyncItem[],
+  outcome: (item: SyncItem) => SyncItem,
+): Promise<void> {
+  const unchanged = (item: SyncItem): boolean => ledger.items.get(item.id) === item;
+  await ledger.commit(() => batch.filter(unchanged).map(outcome));
+  for (const item of batch)
+    if (item.kind === 'work' && item.attached && !ledger.unsynced.has(item.id))
+      await ports.attachments.save([[item.id, null]]).catch(() => undefined);
+}
+
+async function drainLane(
+  parts: Parts,
+  { api, pace }: Drain,
+  queue: SyncItem[],
+  sent: (count: number) => void,
 ): Promise<Failure | undefined> {
-  const due = [...ledger.unsynced.values()]
-    .filter((item) => (failedToo ? isQueued(item) : item.upload === 'pending'))
-    .filter(({ kind }) => !entriesOnly || kind !== 'work')
-    .sort((a, b) => a.attempts - b.attempts);
-  const batches = batchesOf(due);
+  const halves: SyncItem[][] = [];
   let splitsLeft = SPLITS_ALLOWED;
-  let done = 0;
-
-  /** A draft that was edited on its way keeps its newer self. */
-  async function settle(batch: SyncItem[], outcome: (item: SyncItem) => SyncItem): Promise<void> {
-    const unchanged = (item: SyncItem): boolean => ledger.items.get(item.id) === item;
-    if (!(await ledger.commit(() => batch.filter(unchanged).map(outcome)))) return;
-    for (const item of batch)
-      if (item.kind === 'work' && item.attached && !ledger.unsynced.has(item.id))
-        await ports.attachments.save([[item.id, null]]).catch(() => undefined);
-    done += batch.length;
-  }
-
-  for (let batch = batches.shift(); batch; batch = batches.shift()) {
-    progress(done, due.length);
-    const reply = await upload(api, ports.attachments, batch);
+  while (halves.length + queue.length > 0) {
+    const batch = halves.shift() ?? takeBatch(queue, pace.batch);
+    const reply = await upload(api, parts.ports.attachments, batch);
     if (reply.ok) {
       const verdicts = new Map(reply.value.results.map((verdict) => [verdict.id, verdict]));
-      await settle(batch, (item) => afterVerdict(item, verdicts.get(item.id)));
+      await settle(parts, batch, (item) => afterVerdict(item, verdicts.get(item.id)));
+      pace.batch = Math.min(LIMITS.batch, pace.batch * 2);
+      sent(batch.length);
       continue;
     }
     const failure = reply.problem;
     if (stopsUploads(failure)) return failure;
-    const blamesContents = failure.kind === 'server' || failure.kind === 'too_large';
-    if (blamesContents && batch.length > 1 && (failure.kind === 'too_large' || splitsLeft-- > 0)) {
+    const splits = failure.kind === 'too_large' || (failure.kind === 'server' && splitsLeft-- > 0);
+    if (splits && batch.length > 1) {
       const half = Math.ceil(batch.length / 2);
-      batches.unshift(batch.slice(0, half), batch.slice(half));
+      halves.unshift(batch.slice(0, half), batch.slice(half));
       continue;
     }
-    await settle(batch, (item) =>
+    await settle(parts, batch, (item) =>
       afterFailure(item, describeFailure(failure), isDefinite(failure)),
     );
-    if (isUnreachable(failure)) return failure;
+    if (!isUnreachable(failure)) continue;
+    pace.batch = Math.ceil(batch.length / 4);
+    return failure;
   }
+  return undefined;
+}
 
+async function reportDamaged({ ledger }: Parts, api: Client): Promise<Failure | undefined> {
   for (const row of [...ledger.damaged.values()].filter(({ open }) => open)) {
     const reply = await uploadDamaged(api, row);
     if (!reply.ok) return reply.problem;
     if (reply.value.results[0]?.status === 'rejected') await ledger.markReported(row);
   }
   return undefined;
+}
+
+/** Uploads what is queued. Only a reply that names a record settles it; nothing is ever dropped. */
+export async function drain(parts: Parts, plan: Drain): Promise<Failure | undefined> {
+  const due = [...parts.ledger.unsynced.values()]
+    .filter((item) => (plan.failedToo ? isQueued(item) : item.upload === 'pending'))
+    .filter((item) => plan.lanes.includes(laneOf(item)))
+    .sort((a, b) => a.attempts - b.attempts);
+  let done = 0;
+  let failure: Failure | undefined;
+  if (due.length > 0) plan.progress(0, due.length);
+  for (const lane of plan.lanes) {
+    const queue = due.filter((item) => laneOf(item) === lane);
+    failure =
+      (await drainLane(parts, plan, queue, (count) =>
+        plan.progress((done += count), due.length),
+      )) ?? failure;
+    if (failure && (stopsUploads(failure) || !plan.reached)) return failure;
+  }
+  return (await reportDamaged(parts, plan.api)) ?? failure;
 }

@@ -1,14 +1,16 @@
 import { refusalFor, isDefinite, shiftsApi, type Refusal } from '@companion/core';
 
-import type { Parts } from './parts';
+import { stamp, type Parts } from './parts';
+
 import type { ShiftRecord } from './records';
 
 /** The shift's id is saved before it is asked for, so an interrupted preparation resumes. */
 export async function prepare(
-  { ports, ledger, clock, catalogue, cart }: Parts,
+  parts: Parts,
   request: ShiftRecord['request'],
   progress?: (share: number) => void,
 ): Promise<Refusal | undefined> {
+  const { ports, ledger, clock, catalogue, cart } = parts;
   if (ledger.shift?.terms) return undefined;
   const record: ShiftRecord = ledger.shift ?? {
     v: 1,
@@ -34,7 +36,11 @@ export async function prepare(
   const ended = terms.status === 'closed';
   if (!(await ledger.commit([{ ...record, terms, ended }, clock.read()])))
     return { code: 'storage' };
-  // Had the journal been lost, the cart could still carry the id of a sale that was made.
-  if (!ledger.unconfirmed) cart.renew(cart);
+  if (!ledger.unconfirmed) {
+    // Had the journal been lost, the cart could still carry the id of a sale that was made.
+    cart.renew(cart);
+    // Parked, it takes today's prices when it is resumed.
+    if (!cart.empty) cart.park('From the last shift', stamp(parts));
+  }
   return ended ? { code: 'shift_closed' } : undefined;
 }

@@ -22,7 +22,8 @@ export function reprice(
 ): { lines: SaleLine[]; changes: PriceChange[] } {
   const changes: PriceChange[] = [];
   const current = lines.flatMap((line) => {
-    const today = catalogue.byId(line.productId);
+    const known = catalogue.byId(line.productId);
+    const today = known?.archived ? undefined : known;
     if (today?.price !== line.unitPrice)
       changes.push({ name: line.name, from: line.unitPrice, to: today?.price });
     if (!today) return [];

@@ -71,6 +71,8 @@ const shiftRecord = z.object({
   /** The business or the register has switched offline selling off since. */
   offlineStopped: z.boolean().optional(),
   ended: z.boolean(),
+  /** It was not this device that closed it. */
+  endedElsewhere: z.boolean().optional(),
 });
 export type ShiftRecord = z.infer<typeof shiftRecord>;
 

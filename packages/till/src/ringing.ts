@@ -46,10 +46,14 @@ export class Ringing {
   }
 
   edit(index: number, { qty, discount, discountReason }: LineEdit): Refusal | undefined {
-    const { lines } = this.parts.cart;
+    const { lines, tenders } = this.parts.cart;
     const before = lines[index];
     if (!before) return undefined;
-    if (toMilli(qty) === 0) return this.replace(lines.filter((line) => line !== before));
+    if (toMilli(qty) === 0) {
+      // The next customer would be credited with it.
+      if (lines.length === 1 && tenders.length > 0) return { code: 'tenders_held' };
+      return this.replace(lines.filter((line) => line !== before));
+    }
     if (discount && !discountReason) return { code: 'discount_reason' };
 
     const { discount: _amount, discountReason: _reason, ...plain } = before;
@@ -70,6 +74,7 @@ export class Ringing {
 
   /** Holds the mobile money of a split payment until the rest is paid. */
   holdTenders(tenders: Tender[]): Refusal | undefined {
+    if (tenders.length >= LIMITS.tenders) return { code: 'too_many_tenders' };
     const locked = this.locked();
     if (!locked) this.parts.cart.set({ tenders });
     return locked;
@@ -77,7 +82,7 @@ export class Ringing {
 
   park(label = ''): Refusal | undefined {
     const { cart } = this.parts;
-    if (cart.lines.length === 0) return { code: 'empty_cart' };
+    if (cart.empty) return { code: 'empty_cart' };
     return this.locked() ?? (cart.park(label, stamp(this.parts)) ? undefined : { code: 'storage' });
   }
 
@@ -88,7 +93,7 @@ export class Ringing {
   resume(id: string): { changes: PriceChange[]; refusal?: Refusal } {
     const { cart, catalogue } = this.parts;
     const parked = cart.parked.find((candidate) => candidate.id === id);
-    const stopped = cart.lines.length > 0 ? this.park() : this.locked();
+    const stopped = cart.empty ? this.locked() : this.park();
     if (!parked || stopped) return { changes: [], refusal: stopped };
 
     const { lines, changes } = reprice(catalogue, parked.lines);

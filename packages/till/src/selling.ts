@@ -20,7 +20,7 @@ import {
 
 import { offlineRefusal } from './offline';
 import { stamp, type Parts } from './parts';
-import { reprice } from './pricing';
+import { reprice, type PriceChange } from './pricing';
 
 import type { SaleRecord, TillRecord } from './records';
 import type { Sync } from './sync';
@@ -28,14 +28,21 @@ import type { Sync } from './sync';
 const FALLBACK_MS = 2000;
 
 /** A receipt may be shown only for the record in a successful result. */
-export type Checkout = Result<SaleRecord, Refusal>;
+export type Checkout = Result<SaleRecord, Refusal & { changes?: PriceChange[] }>;
+
+/** A receipt on screen. `recovered` is one that the app was killed before, or just after, showing. */
+export interface Shown {
+  record: SaleRecord;
+  printed?: boolean;
+  recovered?: boolean;
+}
 
 const referenceId = (key: string): string => `reference:${key}`;
 
 /** Takes the cart through payment to a receipt, committing each step before the next. */
 export class Selling {
   /** The sale just made, until the cashier moves on. */
-  receipt?: SaleRecord;
+  receipt?: Shown;
 
   constructor(
     private readonly parts: Parts,
@@ -47,24 +54,38 @@ export class Selling {
     this.parts.changed();
   }
 
-  /** The receipt on which this device has already recorded a mobile-money reference. */
+  notePrinted(): void {
+    this.receipt &&= { ...this.receipt, printed: true };
+    this.parts.changed();
+  }
+
+  /** Where this device has already recorded a mobile-money reference, in words. */
   async earlierUseOf(reference: string): Promise<string | undefined> {
-    const record = await this.parts.ledger.find(referenceId(referenceKey(reference)));
-    return record?.kind === 'reference' ? record.receiptNumber : undefined;
+    const { cart, ledger } = this.parts;
+    const key = referenceKey(reference);
+    const holder = [cart, ...cart.parked].find(({ tenders }) =>
+      referenceKeys(tenders).includes(key),
+    );
+    if (holder) return holder === cart ? 'this sale' : 'a parked cart';
+    const record = await ledger.find(referenceId(key));
+    return record?.kind === 'reference' ? `receipt ${record.receiptNumber}` : undefined;
   }
 
   /** `last` joins the tenders that the cart already holds. A credit sale names its customer. */
   pay(last?: Tender, customer?: Pick<Customer, 'id' | 'name'>): Promise<Checkout> {
     return this.parts.turn.take(async () => {
-      const rung = this.ring(this.parts.cart.tenders.concat(last ?? []), customer);
+      const { cart, ledger } = this.parts;
+      const tenders = cart.tenders.concat(last ?? []);
+      const rung = this.ring(tenders, customer);
       if (!rung.ok) return rung;
       const record = rung.value;
+      // Mobile money has been received whatever becomes of the sale, so its evidence stays.
+      if (last?.method === 'mobile_money') cart.set({ tenders });
       if (!this.sync.online) {
         const refusal = this.whyNotOffline(record.sale);
         return refusal ? fail(refusal) : this.completeLocally(record);
       }
-      const saved = await this.parts.ledger.commit([record]);
-      return saved ? this.confirm(record) : fail({ code: 'storage' });
+      return (await ledger.commit([record])) ? this.confirm(record) : fail({ code: 'storage' });
     });
   }
 
@@ -140,8 +161,13 @@ export class Selling {
     const reply = early ?? (await request);
     if (reply.ok && reply.value.id === record.id)
       return this.issue({ ...record, state: 'synced', upload: 'done' });
-    if (!reply.ok && isDefinite(reply.problem))
+    if (!reply.ok && isDefinite(reply.problem)) {
+      const closed = 'problem' in reply.problem && reply.problem.problem.code === 'shift_closed';
+      const { ledger } = this.parts;
+      if (closed && ledger.shift?.id === record.sale.shiftId)
+        await ledger.commit([{ ...ledger.shift, ended: true, endedElsewhere: true }]);
       return this.withdraw(record, 'refused', refusalFor(reply.problem));
+    }
     if (!reply.ok && isUnreachable(reply.problem)) this.sync.lostContact();
     return this.whyNotOffline(record.sale)
       ? fail({ code: 'sale_waiting' })
@@ -167,7 +193,7 @@ export class Selling {
     }));
     if (!(await ledger.commit([record, ...references, clock.read()])))
       return fail({ code: 'storage' });
-    this.receipt = record;
+    this.receipt = { record };
     cart.renew();
     if (record.upload === 'pending' && this.sync.online) void this.sync.run(false);
     return ok(record);
@@ -183,11 +209,11 @@ export class Selling {
     if (!(await ledger.commit([{ ...record, state, upload: 'pending' }])))
       return fail({ code: 'storage' });
     const { lines, payments } = record.sale;
-    // Mobile money has been received whatever became of the sale, so its evidence stays.
     cart.renew({ lines, tenders: payments.filter(({ method }) => method === 'mobile_money') });
-    if (state === 'refused' && !(await catalogue.refresh()))
-      cart.set({ lines: reprice(catalogue, lines).lines });
     void this.sync.run(false);
-    return fail(why);
+    if (state === 'cancelled' || (await catalogue.refresh())) return fail(why);
+    const today = reprice(catalogue, lines);
+    cart.set({ lines: today.lines });
+    return fail({ ...why, changes: today.changes });
   }
 }

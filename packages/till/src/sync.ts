@@ -1,7 +1,7 @@
-import { isUnreachable, takingTurns, type Client, type Failure } from '@companion/core';
+import { isUnreachable, LIMITS, takingTurns, type Client, type Failure } from '@companion/core';
 
 import { checkIn } from './check-in';
-import { drain, stopsUploads } from './outbox';
+import { drain, stopsUploads, type Drain } from './outbox';
 
 import type { Parts } from './parts';
 
@@ -20,6 +20,7 @@ export class Sync {
   failure?: Failure;
   private readonly inTurn = takingTurns();
   private next?: { failedToo: boolean; finished: Promise<void> };
+  private readonly pace: Drain['pace'] = { batch: LIMITS.batch };
   private misses = 0;
   private cancelTimer?: () => void;
   private paused = false;
@@ -44,9 +45,11 @@ export class Sync {
     return this.next.finished;
   }
 
-  /** Uploads this till's queue under a manager's membership, for a cashier who cannot. */
+  /** Uploads a cashier's records under a manager's membership. Drafts wait for their own author. */
   uploadAs(api: Client): Promise<Failure | undefined> {
-    return this.inTurn(() => this.drain(api, true, true));
+    return this.inTurn(() =>
+      this.drain({ api, failedToo: true, reached: true, lanes: ['sales', 'entries'] }),
+    );
   }
 
   setOnline(online: boolean): void {
@@ -72,21 +75,13 @@ export class Sync {
     this.cancelTimer = this.parts.ports.time.after(ms, () => void this.run(false));
   }
 
-  private async drain(api: Client, failedToo: boolean, entriesOnly = false) {
+  private async drain(plan: Omit<Drain, 'pace' | 'progress'>): Promise<Failure | undefined> {
     const report = (progress?: Sync['progress']): void => {
       this.progress = progress;
       this.parts.changed();
     };
-    try {
-      return await drain(this.parts, {
-        api,
-        failedToo,
-        entriesOnly,
-        progress: (done, total) => report({ done, total }),
-      });
-    } finally {
-      report(undefined);
-    }
+    const progress = (done: number, total: number): void => report({ done, total });
+    return drain(this.parts, { ...plan, pace: this.pace, progress }).finally(report);
   }
 
   private async round(failedToo: boolean): Promise<void> {
@@ -98,10 +93,20 @@ export class Sync {
         closing: this.closing,
         answered: () => this.setOnline(true),
       });
-      if (failure && isUnreachable(failure)) this.setOnline(false);
-      // Having been out of reach is a reconnection, which tries failed items again too.
-      if (!failure || !stopsUploads(failure))
-        failure = (await this.drain(ports.api, failedToo || (!wasOnline && !failure))) ?? failure;
+      const reached = !failure || !isUnreachable(failure);
+      this.setOnline(reached);
+      if (!failure || !stopsUploads(failure)) {
+        failure =
+          (await this.drain({
+            api: ports.api,
+            lanes: ['sales', 'entries', 'work'],
+            reached,
+            // Having been out of reach is a reconnection, which tries failed items again too.
+            failedToo: failedToo || (reached && !wasOnline),
+          })) ?? failure;
+      }
+      // One upload that gets no answer does not make the till offline; losing the network does.
+      if (failure?.kind === 'offline') this.setOnline(false);
       // The clock is saved even when nothing answers, so that it cannot be set back unseen.
       const now = clock.read();
       const synced = !failure && ledger.contact && { ...ledger.contact, syncedAt: now.highWater };
@@ -112,10 +117,10 @@ export class Sync {
   }
 
   private finish(failure?: Failure): void {
-    const { ports, ledger } = this.parts;
+    const { ports, ledger, changed } = this.parts;
     this.failure = failure;
+    changed();
     if (this.paused) return;
-    this.setOnline(!failure || !isUnreachable(failure));
     const pending = [...ledger.unsynced.values()].some(({ upload }) => upload === 'pending');
     this.misses = failure || pending ? this.misses + 1 : 0;
     const backOff = Math.min(LONGEST_WAIT_MS, 1000 * 2 ** (this.misses - 1) * (1 + ports.random()));

@@ -17,7 +17,9 @@ import type { JournalRow, Ports } from './ports';
 export type Upload = Promise<Result<{ results: Verdict[] }, Failure>>;
 
 /** Items of one lane may travel together. */
-export function laneOf(item: SyncItem): 'sales' | 'entries' | 'work' {
+export type Lane = 'sales' | 'entries' | 'work';
+
+export function laneOf(item: SyncItem): Lane {
   if (item.kind === 'work') return 'work';
   return item.kind === 'sale' && hasReceipt(item) ? 'sales' : 'entries';
 }

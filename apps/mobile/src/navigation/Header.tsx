@@ -20,7 +20,7 @@ const target = ({ pressed }: { pressed: boolean }) =>
   ({ minHeight: 52, flexShrink: 1, justifyContent: 'center', opacity: pressed ? 0.6 : 1 }) as const;
 
 function SyncChip() {
-  const unsynced = useTill(({ ledger }) => ledger.unsynced.size);
+  const unsynced = useTill(({ ledger }) => ledger.unsyncedCount);
   const online = useOnline();
   const quiet = online ? 'All synced' : 'Offline';
   return (

@@ -7,12 +7,14 @@ import { Button } from '@/components/Button';
 import { Empty } from '@/components/feedback/Empty';
 import { InputRoot } from '@/components/layout/InputRoot';
 import { Page } from '@/components/layout/Page';
-import { leave } from '@/providers/api';
+
 import { useDeviceLock } from '@/providers/lock';
 import { useUpkeep } from '@/providers/upkeep';
 import { usePreferences } from '@/stores/preferences';
 import { useSignedIn } from '@/stores/session';
 import { ModeContext, useColours } from '@/theme';
+
+import { useLeaving } from './use-leaving';
 
 function Frame({ children }: PropsWithChildren) {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -26,6 +28,7 @@ function Frame({ children }: PropsWithChildren) {
 }
 
 function Locked({ unlock }: { unlock: () => Promise<void> }) {
+  const { warning, signOut } = useLeaving();
   const ask = useEffectEvent(unlock);
   useEffect(() => void ask(), []);
   return (
@@ -35,7 +38,8 @@ function Locked({ unlock }: { unlock: () => Promise<void> }) {
         message="Business Companion is locked."
         action={{ label: 'Unlock', onPress: unlock }}
       />
-      <Button look="plain" label="Sign out" onPress={leave} />
+      <Button look="plain" label="Sign out" onPress={signOut} />
+      {warning}
     </Page>
   );
 }

@@ -28,7 +28,10 @@ export function apiFor(owner?: { server: string; membership: Membership }): Clie
       membershipId: owner?.membership.id,
       heard(failure) {
         if (token !== useToken.getState()) return;
-        setOnline(!failure || !isUnreachable(failure));
+        const silent = !!failure && isUnreachable(failure);
+        // A large request may go unanswered on a link that works, so a small one decides.
+        if (silent && failure.kind !== 'offline' && owner) void refreshAccount();
+        else setOnline(!silent);
         if (failure?.kind === 'unauthorized') signOut(describeFailure(failure));
         if (failure?.kind === 'forbidden' && owner) void refreshAccount();
       },

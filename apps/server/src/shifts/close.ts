@@ -48,7 +48,12 @@ async function missingRecords(
 export function closeShift(actor: Actor, id: string, closing: Closing): Promise<ShiftSummary> {
   return write(actor, async (inside) => {
     const shift = await ownShift(inside, id);
-    if (shift.status === 'closed') return toShiftSummary(shift);
+    if (shift.status === 'closed') {
+      // A shift that was forced closed while its cashier was counting still takes that count.
+      if (!('force' in closing) && shift.countedCash === null)
+        await updateShift(inside, id, { countedCash: closing.countedCash });
+      return toShiftSummary(shift);
+    }
 
     const ids = 'force' in closing ? [] : await missingRecords(inside, id, closing);
     if (ids.length > 0) {

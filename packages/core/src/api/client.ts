@@ -61,7 +61,10 @@ export class ApiError extends Error {
 }
 
 /** A proxy may limit size and rate, but only our own problem document can refuse or sign out. */
-function failureOf({ status, body, retryAfter }: Exclude<WireReply, string>): Failure {
+function failureOf(reply: WireReply): Failure {
+  if (typeof reply === 'string') return { kind: reply };
+  const { status, body, retryAfter } = reply;
+  if (status < 300) return { kind: 'unreadable' };
   if (status === 413) return { kind: 'too_large' };
   if (status === 429) {
     return { kind: 'rate_limited', waitMs: Math.min(Number(retryAfter) || 30, 900) * 1000 };
@@ -109,26 +112,22 @@ export interface Client {
 }
 
 export function createClient(wire: Wire, heard?: (failure?: Failure) => void): Client {
-  function failed(failure: Failure): Result<never, Failure> {
-    heard?.(failure);
-    return fail(failure);
-  }
-
-  async function send(request: WireRequest): Promise<Result<unknown, Failure>> {
+  async function exchange<Value>(
+    request: WireRequest,
+    read: (body: unknown) => Value | undefined,
+  ): Promise<Result<Value, Failure>> {
     const reply = await wire(request);
-    if (typeof reply === 'string') return failed({ kind: reply });
-    if (reply.status >= 300) return failed(failureOf(reply));
-    if (typeof reply.body !== 'object' || !reply.body) return failed({ kind: 'unreadable' });
-    heard?.();
-    return ok(reply.body);
+    const answer = typeof reply === 'object' && reply.status < 300 ? read(reply.body) : undefined;
+    const result = answer === undefined ? fail(failureOf(reply)) : ok(answer);
+    heard?.(result.ok ? undefined : result.problem);
+    return result;
   }
 
-  const attempt: Client['attempt'] = async (route, input) => {
-    const reply = await send(toRequest(route, input));
-    if (!reply.ok) return reply;
-    const answer = readAnswer(route, reply.value);
-    return answer === undefined ? failed({ kind: 'unreadable' }) : ok(answer);
-  };
+  const send: Client['send'] = (request) =>
+    exchange(request, (body) => (typeof body === 'object' && body ? body : undefined));
+
+  const attempt: Client['attempt'] = (route, input) =>
+    exchange(toRequest(route, input), (body) => readAnswer(route, body));
 
   const call: Client['call'] = async (route, input) => {
     const reply = await attempt(route, input);

@@ -57,7 +57,7 @@ export const saleUpload = z.object({
   sequence,
   lines: lineList(pricedLine.extend(snapshot.partial().shape)),
   total: amount,
-  payments: z.array(tender).max(20),
+  payments: z.array(tender).max(LIMITS.tenders),
   change: amount,
   createdOffline: z.boolean(),
   createdAt: instant,

@@ -34,6 +34,8 @@ const WORDING = {
     'Check the connection, or cancel the sale.',
   ],
   scan_while_paying: ['That scan was not added.', 'Go back to the products to scan more.'],
+  tenders_held: ['Mobile money is noted for this cart.', 'Remove it on Pay, or clear the cart.'],
+  too_many_tenders: [`A sale holds at most ${LIMITS.tenders} payments.`, 'Take the rest in one.'],
   cancelled: ['This sale was cancelled on the device.', ''],
   id_reused: ['Another record already has this id, and it stands.', ''],
   malformed: ['The server could not read this record.', ''],

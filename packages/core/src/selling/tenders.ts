@@ -26,6 +26,7 @@ export function changeFor(total: number, tenders: readonly Tender[]): Result<num
   if (tenders.some(({ method }) => method === 'credit') && tenders.length > 1) {
     return fail({ code: 'credit_split' });
   }
+  if (tenders.length > LIMITS.tenders) return fail({ code: 'too_many_tenders' });
   const paid = sumOf(tenders, (tender) => tender.amount);
   if (paid > LIMITS.amount) return fail({ code: 'too_large' });
   if (paid - tendered(tenders, 'cash') > total) return fail({ code: 'overpaid' });

@@ -11,17 +11,16 @@ import { Page } from '@/components/layout/Page';
 import { useBackKey } from '@/components/layout/use-back-key';
 import { Hint, Text } from '@/components/Text';
 import { firstScreen } from '@/navigation/Landing';
+import { useLeaving } from '@/navigation/use-leaving';
 import { refreshAccount } from '@/providers/api';
 import { belongingsOf } from '@/providers/belongings';
 import { useAnyTill, useTillOf } from '@/providers/workspace';
 import { chooseWorkspace, useChosenMembership, useSession } from '@/stores/session';
 
-import { useLeaving } from './UnsyncedWarning';
-
 function Entry({ membership, choose }: { membership: Membership; choose: () => void }) {
   const { server, membershipId } = useSession();
   const { till } = useTillOf({ server, membership });
-  const unsynced = useAnyTill(till, ({ ledger }) => ledger.unsynced.size);
+  const unsynced = useAnyTill(till, ({ ledger }) => ledger.unsyncedCount);
   const register = useAnyTill(till, ({ ledger }) => ledger.usage.terms?.registerName);
   const { id, kind, tenant, role } = membership;
   const current = id === membershipId;

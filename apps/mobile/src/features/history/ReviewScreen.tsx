@@ -1,6 +1,7 @@
 import { FLAG_MESSAGES, salesApi } from '@companion/core';
 import { useState } from 'react';
 
+import { Notice } from '@/components/feedback/Notice';
 import { List } from '@/components/layout/List';
 import { ListDetail } from '@/components/layout/ListDetail';
 import { Segments } from '@/components/Segments';
@@ -14,12 +15,17 @@ import { Stray } from './Stray';
 
 function ReviewList() {
   const [review, setReview] = useState<'waiting' | 'done'>('waiting');
-  const strays = useList(salesApi.strays, { query: { review } }).value ?? [];
+  const strays = useList(salesApi.strays, { query: { review } });
+  const sales = useList(salesApi.list, { query: { review } });
+  function more(): void {
+    strays.more();
+    sales.more();
+  }
   return (
     <List
       title="Sales to review"
-      listing={useList(salesApi.list, { query: { review } })}
-      local={strays.map((record) => (
+      listing={{ ...sales, more }}
+      local={strays.value?.map((record) => (
         <Stray key={record.id} record={record} />
       ))}
       empty={{
@@ -38,6 +44,7 @@ function ReviewList() {
       )}
     >
       <Segments label="Show" options={['waiting', 'done']} chosen={review} choose={setReview} />
+      <Notice>{!sales.problem && strays.problem}</Notice>
     </List>
   );
 }

@@ -1,4 +1,4 @@
-import { describeRefusal, ruleBroken } from '@companion/core';
+import { describeRefusal, plural, ruleBroken } from '@companion/core';
 import { useEffect, useState } from 'react';
 import { Pressable } from 'react-native';
 
@@ -19,7 +19,7 @@ function timeLeft(ms: number): string {
 }
 
 function describe(
-  { blocked, msLeft, amountLeft, runningOut }: Standing,
+  { blocked, msLeft, amountLeft, runningOut, lowAllocations }: Standing,
   online: boolean,
   money: (minor: number) => string,
 ): { tone: Tone; text: string } {
@@ -36,14 +36,15 @@ function describe(
   if (blocked) return { tone: 'waiting', text: `Online · ${ruleBroken(blocked)}` };
 
   const left = timeLeft(msLeft) + (amountLeft === null ? '' : `, ${money(amountLeft)}`);
+  const low = lowAllocations > 0 ? `. ${plural(lowAllocations, 'allocation')} low` : '';
+  const only = runningOut ? 'only ' : '';
   if (online)
     return {
-      tone: runningOut ? 'waiting' : 'good',
-      text: `Online · ${runningOut ? 'only ' : ''}${left} offline`,
+      tone: only || low ? 'waiting' : 'good',
+      text: `Online · ${only}${left} offline${low}`,
     };
-  return runningOut
-    ? { tone: 'bad', text: `Offline · only ${left} left. Reconnect soon.` }
-    : { tone: 'waiting', text: `Offline · ${left} left` };
+  const text = `Offline · ${only}${left} left${low}`;
+  return runningOut ? { tone: 'bad', text: `${text}. Reconnect soon.` } : { tone: 'waiting', text };
 }
 
 /** Whether the till is online and what is left of its offline authorization. It opens the shift. */

@@ -13,10 +13,12 @@ import { Messages } from './messages';
 
 export function CartTotal() {
   const lines = useTill(({ cart }) => cart.lines);
+  const held = useTill(({ cart }) => cart.tenders.length > 0);
+  const count = `Cart · ${plural(lines.length, 'line')}${held ? ' · partly paid' : ''}`;
   return (
     <View style={{ flexShrink: 1 }}>
       <Text size="label" colour="quiet">
-        {lines.length > 0 ? `Cart · ${plural(lines.length, 'line')}` : 'The cart is empty'}
+        {lines.length > 0 || held ? count : 'The cart is empty'}
       </Text>
       <Text size="title" style={{ fontVariant: ['tabular-nums'] }}>
         {useMoney()(saleTotal(lines))}
@@ -34,7 +36,7 @@ interface Props {
 
 /** A phone's foot of the till: count, total and Pay. */
 export function CartBar({ openCart, pay, quiet }: Props) {
-  const empty = useTill(({ cart }) => cart.lines.length === 0);
+  const empty = useTill(({ cart }) => cart.empty);
   const { card, border } = useColours();
   return (
     <View

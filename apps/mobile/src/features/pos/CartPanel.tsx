@@ -4,6 +4,7 @@ import {
   lineTotal,
   saleTotal,
   sumOf,
+  tendered,
   type SaleLine,
 } from '@companion/core';
 import { useState, type ComponentType } from 'react';
@@ -19,7 +20,7 @@ import { useTill, useWorkspace } from '@/providers/workspace';
 
 import { LineEditor } from './LineEditor';
 import { Messages, useReport } from './messages';
-import { ParkButton } from './Parked';
+import { MONEY_NOTED, ParkButton } from './Parked';
 
 function Line({ line, index, edit }: { line: SaleLine; index: number; edit(index: number): void }) {
   const { ringing } = useWorkspace().till;
@@ -68,7 +69,7 @@ function ClearButton() {
       {asking && (
         <Dialog
           title="Clear the cart?"
-          message={noted ? 'The mobile money noted for it is cleared too.' : undefined}
+          message={noted ? MONEY_NOTED : undefined}
           onCancel={() => setAsking(false)}
         >
           <Button look="danger" label="Clear" onPress={() => report(ringing.clear())} />
@@ -94,7 +95,8 @@ interface Props {
 export function CartPanel({ List, pay, close }: Props) {
   const lines = useTill(({ cart }) => cart.lines);
   const [editing, setEditing] = useState<number>();
-  const filled = lines.length > 0;
+  const filled = useTill(({ cart }) => !cart.empty);
+  const held = useTill(({ cart }) => tendered(cart.tenders, 'mobile_money'));
   const discount = discountTotal(lines);
   return (
     <View style={{ flex: 1 }}>
@@ -117,6 +119,7 @@ export function CartPanel({ List, pay, close }: Props) {
         {discount > 0 && <AmountLine label="Discounts" value={-discount} />}
         <AmountLine label="Tax included" value={sumOf(lines, lineTax)} />
         <AmountLine size="title" label="Total" value={saleTotal(lines)} />
+        {held > 0 && <AmountLine label="Mobile money noted" value={held} />}
         {pay && (
           <Row style={{ marginTop: 4 }}>
             <ParkButton disabled={!filled} />

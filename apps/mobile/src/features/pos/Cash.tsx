@@ -1,5 +1,5 @@
 import { describeRefusal, parseAmount, roundSums } from '@companion/core';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AmountLine, useMoney } from '@/components/Amount';
@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Input, Labelled } from '@/components/form/Input';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/layout/Card';
+import { MaskContext } from '@/components/screen-context';
 import { Text } from '@/components/Text';
 import { useWorkspace } from '@/providers/workspace';
 import { useColours } from '@/theme';
@@ -55,6 +56,7 @@ interface Props {
 export function Cash({ due, busy, take }: Props) {
   const { tenant } = useWorkspace().membership;
   const money = useMoney();
+  const { masked } = use(MaskContext);
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
   const typed = parseAmount(text, tenant);
@@ -74,7 +76,7 @@ export function Cash({ due, busy, take }: Props) {
     <>
       <Row wrap>
         <Button grow label="Exact" busy={busy} onPress={() => take(due)} />
-        {roundSums(due, tenant, 2).map((sum) => (
+        {roundSums(due, tenant, masked ? 0 : 2).map((sum) => (
           <Button
             key={sum}
             grow

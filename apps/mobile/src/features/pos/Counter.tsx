@@ -28,7 +28,7 @@ export function Counter() {
   const { border, card } = useColours();
   const receipt = useTill(({ selling }) => selling.receipt);
   const stuck = useTill(({ ledger, turn }) => !!ledger.unconfirmed && !turn.taken);
-  const empty = useTill(({ cart }) => cart.lines.length === 0);
+  const empty = useTill(({ cart }) => cart.empty);
   const [paying, setPaying] = useState(false);
   const [cartOpen, setCartOpen] = useState(false);
   const [waited, setWaited] = useState(false);
@@ -61,7 +61,7 @@ export function Counter() {
         <Scanning blocked={paying || unconfirmed}>
           <Banner />
           {receipt ? (
-            <Receipt key={receipt.id} record={receipt} />
+            <Receipt key={receipt.record.id} {...receipt} />
           ) : unconfirmed ? (
             <Unconfirmed />
           ) : (

@@ -7,6 +7,7 @@ import {
   type SaleLine,
 } from '@companion/core';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { use } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -17,6 +18,7 @@ import { AmountField, Field } from '@/components/form/Field';
 import { quantityText, typedAs } from '@/components/form/typed';
 import { Page } from '@/components/layout/Page';
 import { Sheet } from '@/components/layout/Sheet';
+import { MaskContext } from '@/components/screen-context';
 import { Hint } from '@/components/Text';
 import { useCan, useWorkspace } from '@/providers/workspace';
 
@@ -31,6 +33,7 @@ export function LineEditor({ index, line, onClose }: Props) {
   const { till, membership } = useWorkspace();
   const { tenant } = membership;
   const money = useMoney();
+  const { masked } = use(MaskContext);
   const mayDiscount = useCan('pos.discount');
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(
@@ -68,7 +71,12 @@ export function LineEditor({ index, line, onClose }: Props) {
         />
         {mayDiscount ? (
           <>
-            <AmountField control={control} name="discount" label="Discount off the line" />
+            <AmountField
+              control={control}
+              name="discount"
+              label="Discount off the line"
+              secureTextEntry={masked && !!line.discount}
+            />
             <Field
               control={control}
               name="discountReason"

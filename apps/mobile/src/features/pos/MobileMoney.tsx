@@ -4,8 +4,6 @@ import {
   looksLikeMessage,
   plainAmount,
   readConfirmation,
-  referenceKey,
-  referenceKeys,
   type Tender,
 } from '@companion/core';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -58,9 +56,8 @@ export function MobileMoney({ due, busy, take }: Props) {
   }
   const record = handleSubmit(async (values) => {
     const tender: Tender = { method: 'mobile_money', ...values };
-    const earlier = await till.selling.earlierUseOf(values.reference);
-    const here = referenceKeys(till.cart.tenders).includes(referenceKey(values.reference));
-    if (earlier || here) setRepeat({ tender, where: earlier ? `receipt ${earlier}` : 'this sale' });
+    const where = await till.selling.earlierUseOf(values.reference);
+    if (where) setRepeat({ tender, where });
     else take(tender);
   });
   const referenceProps = useScanProof(typed.reference ?? '', enter);

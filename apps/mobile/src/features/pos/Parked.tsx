@@ -14,6 +14,9 @@ import { useReport } from './messages';
 
 import type { ParkedCart } from '@companion/till';
 
+export const MONEY_NOTED =
+  'Mobile money is noted for it. Send that back to the customer: no record of it is kept.';
+
 const NAME = 'Name or note (optional)';
 
 export function ParkButton({ disabled }: { disabled: boolean }) {
@@ -63,7 +66,11 @@ function ParkedItem({ cart, resume }: { cart: ParkedCart; resume: () => void }) 
         <Button compact grow label="Resume" onPress={resume} />
       </Row>
       {asking && (
-        <Dialog title="Discard this cart?" onCancel={() => setAsking(false)}>
+        <Dialog
+          title="Discard this cart?"
+          message={tenders.length > 0 ? MONEY_NOTED : undefined}
+          onCancel={() => setAsking(false)}
+        >
           <Button look="danger" label="Discard" onPress={() => till.cart.discard(id)} />
         </Dialog>
       )}

@@ -52,7 +52,8 @@ export function Payment({ back, openCart }: { back: () => void; openCart?: () =>
   async function pay(last?: Tender, customer?: Customer): Promise<void> {
     if (turn.taken) return;
     const outcome = await selling.pay(last, customer);
-    report(outcome.ok ? undefined : outcome.problem);
+    if (outcome.ok) report();
+    else report(outcome.problem, outcome.problem.changes);
   }
   /** Mobile money that leaves something due is held until the rest is paid. */
   function note(tender: Tender): void {

@@ -24,7 +24,7 @@ export function Unconfirmed() {
     const outcome = await selling.settleUnconfirmed(choice);
     const problem = outcome.ok ? undefined : outcome.problem;
     setRefusal(problem?.code === 'sale_waiting' ? { code: 'still_no_answer' } : problem);
-    report(problem?.code === 'sale_waiting' ? undefined : problem);
+    report(problem?.code === 'sale_waiting' ? undefined : problem, problem?.changes);
   }
   return (
     <Page title="The last sale was not confirmed">
@@ -38,7 +38,8 @@ export function Unconfirmed() {
       )}
       <Text colour="secondary">
         The server did not answer, so it may or may not have the sale. Finish asks again, and cannot
-        count it twice. Cancel undoes it and brings the cart back: return any money taken.
+        count it twice. Cancel undoes it and brings the cart back, with any mobile money still noted
+        on it.
       </Text>
       <Notice>{refusal && describeRefusal(refusal, money)}</Notice>
       <Button label="Finish" busy={busy} onPress={() => settle('finish')} />

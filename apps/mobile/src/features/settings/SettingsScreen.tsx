@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Group, GroupRow, Section, SwitchRow } from '@/components/layout/Group';
 import { Page } from '@/components/layout/Page';
 import { Segments } from '@/components/Segments';
-import { useLeaving } from '@/features/auth';
+import { useLeaving } from '@/navigation/use-leaving';
 import { setUserPreference } from '@/providers/api';
 import { confirmOwner, whyNoLock } from '@/services/device-lock';
 import { THEMES, usePreferences, useUserPreference } from '@/stores/preferences';

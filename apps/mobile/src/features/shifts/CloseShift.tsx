@@ -1,6 +1,7 @@
 import { describeRefusal, fail, plural, type Result } from '@companion/core';
 import { z } from 'zod';
 
+import { Notice } from '@/components/feedback/Notice';
 import { AmountField, ChoiceField } from '@/components/form/Field';
 import { FormSheet } from '@/components/form/FormSheet';
 import { amountText } from '@/components/form/typed';
@@ -11,7 +12,10 @@ import { useTill, useWorkspace } from '@/providers/workspace';
 /** The cashier counts the drawer before seeing the expected figure. */
 export function CloseShift({ shiftId, onClose }: { shiftId: string; onClose: () => void }) {
   const { till, membership } = useWorkspace();
-  const unpaid = useTill(({ cart }) => cart.parked.length + Math.min(1, cart.lines.length));
+  const unpaid = useTill(({ cart }) => cart.parked.length + (cart.empty ? 0 : 1));
+  const held = useTill(({ cart }) =>
+    [cart, ...cart.parked].some(({ tenders }) => tenders.length > 0),
+  );
   const schema = z.object({
     counted: amountText(membership.tenant),
     carts: z.enum(['keep', 'discard']),
@@ -46,6 +50,10 @@ export function CloseShift({ shiftId, onClose }: { shiftId: string; onClose: () 
             the report then shows what was expected.
           </Text>
           <AmountField control={control} name="counted" label="Cash counted" />
+          <Notice tone="waiting">
+            {held &&
+              'Mobile money is noted on an unpaid cart. Finish that sale first, or send the money back.'}
+          </Notice>
           {unpaid > 0 && (
             <ChoiceField
               control={control}

@@ -61,6 +61,8 @@ export function PrepareShift() {
   const { membership, till } = useWorkspace();
   const online = useOnline();
   const begun = useTill(({ ledger }) => ledger.shift?.request);
+  const closed = useTill(({ ledger }) => ledger.closedElsewhere);
+  const unpaid = useTill(({ cart }) => !cart.empty);
   const [share, setShare] = useState<number>();
   const [problem, setProblem] = useState<string>();
   const registers = useRead(shiftsApi.registers, { query: { limit: 200 } });
@@ -108,6 +110,13 @@ export function PrepareShift() {
       <Hint>
         Preparing needs a connection. A register that sells offline can then do so for 12 hours.
       </Hint>
+      <Notice>
+        {closed &&
+          `Shift ${closed} was closed from another device, so this one has stopped selling. Its sales still upload.`}
+      </Notice>
+      <Notice tone="waiting">
+        {unpaid && 'An unpaid cart is kept. You will find it among the parked carts.'}
+      </Notice>
       {restoreOffer}
       <Loaded read={registers}>
         {({ items }) =>

@@ -11,7 +11,7 @@ import { useSession } from '@/stores/session';
 import type { Till } from '@companion/till';
 
 const countIn = (tills: Till[]): number =>
-  tills.reduce((sum, { ledger }) => sum + ledger.unsynced.size, 0);
+  tills.reduce((sum, { ledger }) => sum + ledger.unsyncedCount, 0);
 
 interface Props {
   tills: Till[];
@@ -62,13 +62,18 @@ export function useLeaving(): {
   leaveWorkspace(then: () => void): void;
   signOut(): void;
 } {
-  const { server, account, membershipId } = useSession();
+  const { server, account, residents, membershipId } = useSession();
   const [asking, setAsking] = useState<Omit<Props, 'cancel'>>();
 
-  function ask(proceed: () => void, onlyId?: string | null): void {
-    const tills = (account?.memberships ?? [])
-      .filter(({ id }) => onlyId === undefined || id === onlyId)
-      .flatMap((membership) => belongingsOf({ server, membership }).till ?? []);
+  /** A membership that has ended may have left work too. */
+  async function ask(proceed: () => void, onlyId?: string | null): Promise<void> {
+    const opened = await Promise.allSettled(
+      Object.values(residents)
+        .filter((one) => one.server === server && one.membership.userId === account?.user.id)
+        .filter(({ membership }) => onlyId === undefined || membership.id === onlyId)
+        .map((resident) => belongingsOf(resident).openTill()),
+    );
+    const tills = opened.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
     if (countIn(tills) > 0) setAsking({ tills, proceed });
     else proceed();
   }

@@ -1,1 +1,0 @@
-export { useLeaving } from './UnsyncedWarning';
