@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import { test } from '../harness/demo-test';
 import { allTours, takeTour } from '../harness/tour';
 
-const AMOUNT = /(KES|UGX) ?-?\d[\d,.]*|\d[\d,]*\.\d\d(?![\d.%])|\d,\d{3}\b/g;
+const AMOUNT = /(KES|UGX)\s?-?\d[\d,.]*|\d[\d,]*\.\d\d(?![\d.%])|\d,\d{3}\b/g;
 
 /** What is typed into a field is not masked, and is not in this either. */
 const wordsOn = (page) =>

@@ -55,12 +55,13 @@ export class Ledger {
 
   async load(): Promise<void> {
     const { journal } = this.ports;
-    const open = this.read(await journal.open());
+    const openRows = await journal.open();
+    const open = this.read(openRows);
     for (const record of open) if (!isSyncItem(record)) this.apply(record);
     const rows = this.shift ? await journal.ofShift(this.shift.id) : [];
     const settled = this.read(rows.filter((row) => !row.open));
     for (const record of [...settled, ...open]) if (isSyncItem(record)) this.apply(record);
-    await this.reconcileMirror();
+    await this.reconcileMirror(openRows);
   }
 
   async find(id: string): Promise<TillRecord | undefined> {
@@ -115,7 +116,7 @@ export class Ledger {
   }
 
   /** Where both stores can be read the journal wins. What only the mirror has is put back. */
-  private async reconcileMirror(): Promise<void> {
+  private async reconcileMirror(openRows: JournalRow[]): Promise<void> {
     const { mirror, journal } = this.ports;
     for (const id of mirror.getAllKeys()) {
       if (this.unsynced.has(id)) continue;
@@ -123,8 +124,10 @@ export class Ledger {
       if (readRow(row)) mirror.remove(id);
       else await this.recover(id, row);
     }
-    for (const item of this.unsynced.values())
-      if (mirror.getString(item.id) !== JSON.stringify(item)) this.copy(item);
+    for (const { id, body } of openRows) {
+      const item = this.unsynced.get(id);
+      if (item && mirror.getString(id) !== body) this.copy(item);
+    }
   }
 
   private async recover(id: string, damaged?: JournalRow): Promise<void> {

@@ -35,7 +35,8 @@ function describe(
     };
   if (blocked) return { tone: 'waiting', text: `Online · ${ruleBroken(blocked)}` };
 
-  const left = timeLeft(msLeft) + (amountLeft === null ? '' : `, ${money(amountLeft)}`);
+  const left =
+    timeLeft(msLeft) + (amountLeft === null ? '' : `, ${money(amountLeft).replace(' ', '\u00a0')}`);
   const low = lowAllocations > 0 ? `. ${plural(lowAllocations, 'allocation')} low` : '';
   const only = runningOut ? 'only ' : '';
   if (online)

@@ -82,7 +82,7 @@ export function Cash({ due, busy, take }: Props) {
             grow
             compact
             look="outlined"
-            label={money(sum)}
+            label={money(sum).replace(/\.0+$/, '')}
             disabled={busy}
             onPress={() => take(sum)}
           />
