@@ -20,13 +20,6 @@ vi.mock('expo-sqlite', () => ({
       execAsync: async (text) => db.exec(text),
       getAllAsync: async (text, values) => db.prepare(text).all(values),
       runAsync: async (text, values) => db.prepare(text).run(values),
-      async withTransactionAsync(work) {
-        db.exec('begin');
-        await work().then(
-          () => db.exec('commit'),
-          (error) => db.exec('rollback') && Promise.reject(error),
-        );
-      },
     };
   },
 }));

@@ -3,10 +3,30 @@ import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'ex
 import { noteSetAside, storageKey, storeNotes } from './secrets';
 
 const DAMAGED = /file is not a database|disk image is malformed/;
+const SET_ASIDE =
+  "Some of this device's saved data is damaged, and has been set aside. Try again to go on with the sales that can be recovered.";
+
+/** Given text, SQLCipher would stretch the key 256,000 times at each opening. Ours is random already. */
+const rawKey = (key: string): string =>
+  `x'${Array.from(key, (letter) => letter.charCodeAt(0).toString(16)).join('')}'`;
+
+/** The library's own transactions report the failed rollback, in place of the damage that caused it. */
+async function transact(db: SQLiteDatabase, statements: Statement[]): Promise<void> {
+  await db.execAsync('begin');
+  try {
+    for (const [text, values] of statements) await db.runAsync(text, values);
+    await db.execAsync('commit');
+  } catch (error) {
+    await db.execAsync('rollback').catch(() => undefined);
+    throw error;
+  }
+}
+
+type Statement = [text: string, values: SQLiteBindValue[]];
 
 export interface Database {
   all<Row>(text: string, ...values: SQLiteBindValue[]): Promise<Row[]>;
-  write(statements: [text: string, values: SQLiteBindValue[]][]): Promise<void>;
+  write(statements: Statement[]): Promise<void>;
 }
 
 /**
@@ -22,29 +42,27 @@ export function database(name: string, schema: string): Database {
   async function connect(): Promise<SQLiteDatabase> {
     const { key, tag } = storageKey();
     const db = await openDatabaseAsync(`${tag}.${name}.${generation}.db`);
-    await db.execAsync(
-      `pragma key = '${key}'; pragma journal_mode = wal; pragma synchronous = full; ${schema}`,
-    );
+    // Without `fullfsync`, iOS leaves a commit in the drive's cache.
+    await db.execAsync(`pragma key = "${rawKey(key)}"; pragma journal_mode = wal;
+      pragma synchronous = full; pragma fullfsync = on; ${schema}`);
     return db;
   }
 
   function inTurn<Value>(work: (db: SQLiteDatabase) => Promise<Value>): Promise<Value> {
-    const result = last.then(async () => work((connection ??= await connect())));
-    last = result.catch((error) => {
-      if (!DAMAGED.test(String(error))) return;
-      storeNotes.set(name, generation + 1);
-      noteSetAside();
-    });
+    const result = last
+      .then(async () => work((connection ??= await connect())))
+      .catch((error) => {
+        if (!DAMAGED.test(String(error))) throw error;
+        storeNotes.set(name, generation + 1);
+        noteSetAside();
+        throw new Error(SET_ASIDE, { cause: error });
+      });
+    last = result.catch(() => undefined);
     return result;
   }
 
   return {
     all: (text, ...values) => inTurn((db) => db.getAllAsync(text, values)),
-    write: (statements) =>
-      inTurn((db) =>
-        db.withTransactionAsync(async () => {
-          for (const [text, values] of statements) await db.runAsync(text, values);
-        }),
-      ),
+    write: (statements) => inTurn((db) => transact(db, statements)),
   };
 }
