@@ -49,7 +49,7 @@ function stayInTouch(): () => void {
     syncTills();
   }
   catchUp();
-  const unwatch = watchNetwork(useSession.getState().server, (connected) => {
+  const unwatch = watchNetwork((connected) => {
     if (connected) return catchUp();
     setOnline(false);
     forEachTill((till) => till.sync.setOnline(false));

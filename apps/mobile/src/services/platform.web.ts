@@ -13,7 +13,7 @@ export function reachServer(server: string): boolean {
   return server === location.origin;
 }
 
-export function watchNetwork(_server: string, changed: (connected: boolean) => void): () => void {
+export function watchNetwork(changed: (connected: boolean) => void): () => void {
   const watching = new AbortController();
   for (const event of ['online', 'offline'])
     addEventListener(event, () => changed(navigator.onLine), watching);

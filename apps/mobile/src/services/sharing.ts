@@ -20,7 +20,7 @@ export function clearSharedFiles(): void {
 
 export async function shareFile({ name, type, bytes }: SharedFile): Promise<void> {
   clearSharedFiles();
-  const file = new File(outgoing(), name.replace(/[^\w.-]+/g, '-'));
+  const file = new File(outgoing(), name.replace(/[^\p{L}\p{M}\p{N}_.-]+/gu, '-'));
   file.create({ intermediates: true });
   file.write(bytes);
   await shareAsync(file.uri, { mimeType: type });
@@ -32,7 +32,8 @@ export async function sharePdf(
   html: string,
   page: Pick<FilePrintOptions, 'width' | 'height' | 'margins'> = { width: 595, height: 842 },
 ): Promise<void> {
-  const printed = new File((await printToFileAsync({ html, ...page })).uri);
+  // Android would otherwise scale the page's text by the phone's font size.
+  const printed = new File((await printToFileAsync({ html, textZoom: 100, ...page })).uri);
   const bytes = await printed.bytes();
   printed.delete();
   await shareFile({ name: `${name}.pdf`, type: 'application/pdf', bytes });

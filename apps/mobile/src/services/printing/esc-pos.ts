@@ -1,5 +1,3 @@
-import './image-data';
-
 import { fold, layOut, type Slip } from '@companion/core';
 import ReceiptPrinterEncoder from '@point-of-sale/receipt-printer-encoder';
 
