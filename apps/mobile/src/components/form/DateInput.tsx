@@ -15,10 +15,21 @@ export interface DateInputProps {
   onChange: (day: string) => void;
 }
 
+/**
+ * iOS draws its calendar in the form. It reports a turn of the month's wheel as a choice, and a tap
+ * on the marked day as nothing, so it stays open and an empty field takes today on opening.
+ */
+const INLINE = Platform.OS === 'ios';
+
 export function DateInput({ label, value, onChange }: DateInputProps) {
   const [picking, setPicking] = useState(false);
   const [today] = useState(() => new Date());
   const mode = use(ModeContext);
+  const choose = (date: Date): void => onChange(format(date, 'yyyy-MM-dd'));
+  function toggle(): void {
+    if (INLINE && !value) choose(today);
+    setPicking(!picking);
+  }
   return (
     <>
       <ChooserInput
@@ -26,17 +37,17 @@ export function DateInput({ label, value, onChange }: DateInputProps) {
         icon="calendar-outline"
         value={value && formatDay(value)}
         placeholder="Choose a day"
-        onPress={() => setPicking(!picking)}
+        onPress={toggle}
       />
       {picking && (
         <DateTimePicker
           value={value ? parseISO(value) : today}
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          display={INLINE ? 'inline' : 'default'}
           themeVariant={mode}
           onDismiss={() => setPicking(false)}
           onValueChange={(_, date) => {
-            setPicking(false);
-            onChange(format(date, 'yyyy-MM-dd'));
+            setPicking(INLINE);
+            choose(date);
           }}
         />
       )}

@@ -1,8 +1,22 @@
 import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
-import { Modal } from 'react-native';
+import { AppState, Modal, Platform, View } from 'react-native';
+
+import { useUserPreference } from '@/stores/preferences';
 
 /** Lets an overlay tell the one beneath it to hide from screen readers, which the browser build does not do. */
 const CoverContext = createContext<((covered: boolean) => void) | undefined>(undefined);
+
+/** Under device lock, iOS blurs the app's first view in the switcher, but not a modal above it. */
+function useVeiled(): boolean {
+  const guarded = useUserPreference('deviceLockEnabled') && Platform.OS === 'ios';
+  const [away, setAway] = useState(false);
+  useEffect(() => {
+    if (!guarded) return undefined;
+    const listener = AppState.addEventListener('change', (state) => setAway(state !== 'active'));
+    return () => listener.remove();
+  }, [guarded]);
+  return guarded && away;
+}
 
 interface Props extends PropsWithChildren {
   label: string;
@@ -13,6 +27,7 @@ interface Props extends PropsWithChildren {
 /** Lies over the whole screen while it is mounted. */
 export function Overlay({ label, onClose, children }: Props) {
   const [covered, setCovered] = useState(false);
+  const veiled = useVeiled();
   const cover = use(CoverContext);
   useEffect(() => {
     cover?.(true);
@@ -28,7 +43,9 @@ export function Overlay({ label, onClose, children }: Props) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <CoverContext value={setCovered}>{children}</CoverContext>
+      <View collapsable={false} style={{ flex: 1, opacity: veiled ? 0 : 1 }}>
+        <CoverContext value={setCovered}>{children}</CoverContext>
+      </View>
     </Modal>
   );
 }

@@ -84,7 +84,11 @@ interface Props {
   List: ComponentType<
     Pick<
       FlatListProps<SaleLine>,
-      'data' | 'renderItem' | 'ListEmptyComponent' | 'ItemSeparatorComponent'
+      | 'data'
+      | 'renderItem'
+      | 'keyboardShouldPersistTaps'
+      | 'ListEmptyComponent'
+      | 'ItemSeparatorComponent'
     >
   >;
   /** Absent while Pay is already open. */
@@ -109,6 +113,8 @@ export function CartPanel({ List, pay, close }: Props) {
       </Row>
       <List
         data={lines}
+        // The scanner's field always has focus, and a list would spend a tap on taking it away.
+        keyboardShouldPersistTaps="handled"
         renderItem={({ item, index }) => <Line line={item} index={index} edit={setEditing} />}
         ItemSeparatorComponent={Rule}
         ListEmptyComponent={<Empty icon="cart-outline" message="Tap or scan a product to start." />}

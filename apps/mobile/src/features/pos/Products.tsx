@@ -15,7 +15,7 @@ import { themedStyles } from '@/theme';
 import { CartTotal } from './CartBar';
 import { Messages, useReport } from './messages';
 import { ParkedButton } from './Parked';
-import { useScan } from './scanning';
+import { CameraQuestion, useScan } from './scanning';
 
 import type { Till } from '@companion/till';
 
@@ -144,6 +144,7 @@ export function Products() {
         <ScanButton onScan={scan}>
           <Messages />
           <CartTotal />
+          <CameraQuestion />
         </ScanButton>
         <ParkedButton />
       </Row>

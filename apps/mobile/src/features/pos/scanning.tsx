@@ -1,4 +1,11 @@
-import { createContext, use, useRef, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  use,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 
 import { Dialog } from '@/components/feedback/Dialog';
 import { ItemCard } from '@/components/layout/ItemCard';
@@ -14,6 +21,11 @@ type Scan = (code: string, type?: string) => void;
 
 const ScanContext = createContext<Scan>(() => undefined);
 
+const QuestionContext = createContext<ReactNode>(null);
+
+/** Goes inside the camera's sheet, because iOS shows a second modal only from within the first. */
+export const CameraQuestion = (): ReactNode => use(QuestionContext);
+
 /** Adds the product with a code to the cart, or says why not. */
 export const useScan = (): Scan => use(ScanContext);
 
@@ -22,6 +34,7 @@ export function Scanning({ blocked, children }: PropsWithChildren<{ blocked: boo
   const { catalogue, ringing, selling } = useWorkspace().till;
   const report = useReport();
   const [matches, setMatches] = useState<Product[]>();
+  const [byCamera, setByCamera] = useState(false);
 
   function add(product: Product): void {
     setMatches(undefined);
@@ -31,30 +44,32 @@ export function Scanning({ blocked, children }: PropsWithChildren<{ blocked: boo
     if (blocked) return report({ code: 'scan_while_paying' });
     if (selling.receipt) selling.dismissReceipt();
     const found = catalogue.byCode(code, type);
+    setByCamera(!!type);
     if (found.length > 1) setMatches(found);
     else if (found[0]) add(found[0]);
     else report({ code: 'unknown_code', scanned: code.slice(0, 40) });
   };
+  const question = matches && (
+    <Dialog
+      title="Which product is it?"
+      message="More than one has this code."
+      onCancel={() => setMatches(undefined)}
+    >
+      {matches.map((product) => (
+        <ItemCard
+          key={product.id}
+          title={product.name}
+          amount={product.price}
+          onPress={() => add(product)}
+        />
+      ))}
+    </Dialog>
+  );
   return (
     <ScanContext value={scan}>
-      {children}
+      <QuestionContext value={byCamera && question}>{children}</QuestionContext>
       <Wedge onScan={scan} />
-      {matches && (
-        <Dialog
-          title="Which product is it?"
-          message="More than one has this code."
-          onCancel={() => setMatches(undefined)}
-        >
-          {matches.map((product) => (
-            <ItemCard
-              key={product.id}
-              title={product.name}
-              amount={product.price}
-              onPress={() => add(product)}
-            />
-          ))}
-        </Dialog>
-      )}
+      {!byCamera && question}
     </ScanContext>
   );
 }
