@@ -42,7 +42,7 @@ function whenChanged(name, folders, build) {
 
 whenChanged(
   'web',
-  ['apps/mobile/src', 'packages/core/src', 'packages/till/src', 'scripts'],
+  ['apps/mobile/src', 'apps/mobile/assets', 'packages/core/src', 'packages/till/src', 'scripts'],
   (version) => {
     rmSync('dist/web', { recursive: true, force: true });
     execFileSync(

@@ -7,11 +7,13 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { SetAsideNotice } from '@/components/feedback/SetAsideNotice';
 import { Field } from '@/components/form/Field';
-import { Page } from '@/components/layout/Page';
+import { Heading, Page } from '@/components/layout/Page';
 import { Text } from '@/components/Text';
 import { createApi } from '@/services/api';
 import { DEVICE_NAME, reachServer } from '@/services/platform';
 import { signIn, useSession } from '@/stores/session';
+
+import { Mark } from './Mark';
 
 const SECURE_ADDRESS = /^(https:\/\/[^\s/]+|http:\/\/(localhost|127\.0\.0\.1)(:\d+)?)\/?$/i;
 
@@ -37,7 +39,9 @@ export function SignInScreen() {
     else setError('root', { message: describeFailure(reply.problem) });
   });
   return (
-    <Page alone title="Business Companion">
+    <Page alone>
+      <Mark />
+      <Heading title="Business Companion" />
       <Text colour="quiet">Sign in with the account that your business gave you.</Text>
       <Notice tone="waiting">{notice}</Notice>
       <SetAsideNotice />
