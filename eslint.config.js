@@ -116,6 +116,11 @@ export default defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo*'] }] },
   },
   {
+    // A relaunch loads the app's modules afresh, which an import cannot do.
+    files: ['apps/mobile/src/testing/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['scripts/**', 'bench/**', 'tests/**', '**/*.config.{js,ts}'],
     languageOptions: { globals: globals.node },
     rules: { 'no-console': 'off', 'react-hooks/rules-of-hooks': 'off' },

@@ -51,6 +51,7 @@ const TASKS = {
     run('node scripts/chromium.js');
     run('vitest run');
     run('node --import tsx tests/simulation/main.ts');
+    run('jest', { cwd: 'apps/mobile' });
     run('playwright test');
   },
 };

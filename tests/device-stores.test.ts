@@ -7,6 +7,7 @@ import * as phoneJournal from '../apps/mobile/src/storage/journal.ts';
 import * as browserJournal from '../apps/mobile/src/storage/journal.web';
 import * as phoneShelf from '../apps/mobile/src/storage/shelf.ts';
 import * as browserShelf from '../apps/mobile/src/storage/shelf.web';
+import { database } from '../apps/mobile/src/storage/sqlite';
 
 // The phone's own SQL runs on better-sqlite3, behind the few calls that it makes of expo-sqlite.
 vi.mock('../apps/mobile/src/storage/secrets', () => ({
@@ -93,4 +94,13 @@ describe.each([
     ]);
     expect([...(await shelf.get('file'))]).toEqual([0, 255]);
   });
+});
+
+test("a phone's write that SQLite rolls back by itself reports why", async () => {
+  const db = database(
+    'full',
+    `create table notes (text);
+     create trigger full before insert on notes begin select raise(rollback, 'disk is full'); end;`,
+  );
+  await expect(db.write([['insert into notes values (?)', ['a']]])).rejects.toThrow('disk is full');
 });
