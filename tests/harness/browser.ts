@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { productsCsv } from './data';
 import { findChromium } from '../../scripts/chromium.js';
 
 export const PASSWORD = 'demo-password';
@@ -58,11 +59,7 @@ export async function openDemo() {
     asManager,
     importProducts(products) {
       const file = join(folder, 'products.csv');
-      const rows = products.map(
-        ({ barcode, name, price }, n) =>
-          `P${n},${barcode},"${name.replaceAll('"', '""')}",${price ?? `${10 + (n % 490)}.50`},40`,
-      );
-      writeFileSync(file, ['sku,barcode,name,price,stock', ...rows].join('\n'));
+      writeFileSync(file, productsCsv(products));
       execFileSync(
         process.execPath,
         [

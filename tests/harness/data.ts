@@ -18,3 +18,12 @@ export function groceries(count) {
     name: `${word((n * 7919) % 14_641)} ${word(n)} 500 g`,
   }));
 }
+
+/** A sheet to import, whose SKUs count up from `P0`, with 40 of each product in stock. */
+export function productsCsv(products) {
+  const rows = products.map(
+    ({ barcode, name, price }, n) =>
+      `P${n},${barcode},"${name.replaceAll('"', '""')}",${price ?? `${10 + (n % 490)}.50`},40`,
+  );
+  return ['sku,barcode,name,price,stock', ...rows].join('\n');
+}

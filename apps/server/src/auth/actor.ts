@@ -15,6 +15,9 @@ export interface Actor extends Visitor {
   tenantId: string;
 }
 
+/** All that a query needs in order to stay within one business. */
+export type Scope = Pick<Actor, 'db' | 'tenantId'>;
+
 export const may = (actor: Actor, ...anyOf: Permission[]): boolean =>
   can(actor.membership, ...anyOf);
 

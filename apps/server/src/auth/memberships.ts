@@ -6,10 +6,12 @@ import {
   type User,
 } from '@companion/core';
 
+import { prepared } from '../db/prepared';
 import { forbidden } from '../refusal';
 import { toUser } from './sessions';
 
 import type { Actor, Visitor } from './actor';
+import type { Db } from '../db/open';
 import type { Row } from '../db/tables';
 import type { Site } from '../site';
 
@@ -71,26 +73,28 @@ function toMembership(row: MembershipRow): Membership {
 const hasWorkspace = ({ kind, modules }: Membership): boolean =>
   kind === 'business' || modules.includes('hr');
 
-const membershipsOf = (site: Site, userId: string) =>
-  site.db
+const membershipsOf = (db: Db, userId: string) =>
+  db
     .selectFrom('memberships')
     .innerJoin('tenants', 'tenants.id', 'memberships.tenantId')
     .select(MEMBERSHIP_COLUMNS)
     .where('memberships.userId', '=', userId);
 
 export async function accountOf(site: Site, user: User): Promise<Account> {
-  const rows = await membershipsOf(site, user.id)
+  const rows = await membershipsOf(site.db, user.id)
     .orderBy('kind')
     .orderBy('memberships.id')
     .execute();
   return { user, memberships: rows.map(toMembership).filter(hasWorkspace) };
 }
 
+const ownMembership = prepared((db, userId: string, id: string) =>
+  membershipsOf(db, userId).where('memberships.id', '=', id),
+);
+
 /** Permissions are read afresh for every request, so a change takes effect at once. */
 export async function actAs(visitor: Visitor, membershipId: string): Promise<Actor> {
-  const row = await membershipsOf(visitor, visitor.user.id)
-    .where('memberships.id', '=', membershipId)
-    .executeTakeFirst();
+  const [row] = await ownMembership(visitor, visitor.user.id, membershipId).execute();
   const membership = row && toMembership(row);
   if (!membership || !hasWorkspace(membership)) throw forbidden();
   return { ...visitor, membership, tenantId: membership.tenantId };

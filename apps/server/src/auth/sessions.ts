@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { toIso, type Page, type PageQuery, type Session, type User } from '@companion/core';
 
 import { mapPage, pageOf } from '../db/paging';
+import { prepared } from '../db/prepared';
 import { found, Refused } from '../refusal';
 import { digest, nowIso, type Site } from '../site';
 
@@ -49,8 +50,8 @@ export async function openSession(site: Site, userId: string, device: Device): P
 
 const idleSince = (site: Site): string => toIso(site.now() - IDLE_LIMIT_MS);
 
-export async function recognise(site: Site, token: string): Promise<Visitor> {
-  const row = await site.db
+const sessionWithHash = prepared((db, tokenHash: string) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select([
@@ -63,8 +64,11 @@ export async function recognise(site: Site, token: string): Promise<Visitor> {
       'deviceLockEnabled',
       'hideAmounts',
     ])
-    .where('tokenHash', '=', digest(token))
-    .executeTakeFirst();
+    .where('tokenHash', '=', tokenHash),
+);
+
+export async function recognise(site: Site, token: string): Promise<Visitor> {
+  const [row] = await sessionWithHash(site, digest(token)).execute();
   if (!row || row.lastSeenAt < idleSince(site)) {
     throw new Refused(401, 'signed_out', 'Sign in to continue.');
   }

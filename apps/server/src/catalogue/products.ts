@@ -10,6 +10,7 @@ import {
 import { demand, may, type Actor } from '../auth/actor';
 import { byId, selectIn } from '../db/bulk';
 import { mapPage, matching, pageOf } from '../db/paging';
+import { prepared } from '../db/prepared';
 import { epochOf } from '../site';
 import { stockOf } from '../stock/levels';
 import { usableLocation } from '../stock/locations';
@@ -50,6 +51,10 @@ export function toProduct(row: Pick<Row<'products'>, (typeof COLUMNS)[number]>):
   };
 }
 
+const productsWithIds = prepared((db, ...ids: string[]) =>
+  db.selectFrom('products').select(COLUMNS).select('tenantId').where('id', 'in', ids),
+);
+
 /** The business's products among these ids, with the components of any combos. */
 export async function loadProducts(
   actor: Actor,
@@ -57,9 +62,7 @@ export async function loadProducts(
 ): Promise<Map<string, Product>> {
   const load = async (wanted: Iterable<string>): Promise<Product[]> => {
     // Filtering by business here keeps SQLite on the primary key instead of a business-wide index.
-    const rows = await selectIn(wanted, (some) =>
-      actor.db.selectFrom('products').select(COLUMNS).select('tenantId').where('id', 'in', some),
-    );
+    const rows = await selectIn(wanted, (some) => productsWithIds(actor, ...some));
     return rows.filter((row) => row.tenantId === actor.tenantId).map(toProduct);
   };
   const products = await load(ids);

@@ -11,6 +11,7 @@ import { write, type Actor } from '../auth/actor';
 import { loadCustomers } from '../catalogue/customers';
 import { loadProducts } from '../catalogue/products';
 import { byId, selectIn } from '../db/bulk';
+import { prepared } from '../db/prepared';
 import { forbidden, malformed, Refused } from '../refusal';
 import { answersFor, demandBusiness, loadShifts } from '../shifts/access';
 import { digest } from '../site';
@@ -37,8 +38,22 @@ const refused = (refusal: Refusal): Refused => new Refused(422, refusal.code, ru
 const fingerprintOf = (sale: SaleUpload): string =>
   digest(JSON.stringify({ ...sale, createdOffline: undefined }));
 
+const judgedSales = prepared((db, tenantId: string, ...ids: string[]) =>
+  salesOf({ db, tenantId })
+    .select(['id', 'fingerprint', 'status', 'reason', 'flags', 'resolution'])
+    .where('id', 'in', ids),
+);
+
+const cancellationsOf = prepared((db, tenantId: string, ...ids: string[]) =>
+  db
+    .selectFrom('cancellations')
+    .select(['id', 'shiftId'])
+    .where('tenantId', '=', tenantId)
+    .where('id', 'in', ids),
+);
+
 async function loadContext(actor: Actor, sales: SaleUpload[]) {
-  const { db, tenantId } = actor;
+  const { tenantId } = actor;
   const ids = sales.map((sale) => sale.id);
   const products = await loadProducts(actor, sales.flatMap(productIdsOf));
   const usages = new Map<string, ShiftUsage>();
@@ -48,20 +63,11 @@ async function loadContext(actor: Actor, sales: SaleUpload[]) {
   )) {
     usages.set(id, await loadUsage(actor, shift, products.keys()));
   }
-  const stored = await selectIn(ids, (some) =>
-    salesOf(actor)
-      .select(['id', 'fingerprint', 'status', 'reason', 'flags', 'resolution'])
-      .where('id', 'in', some),
-  );
+  const stored = await selectIn(ids, (some) => judgedSales(actor, tenantId, ...some));
   // A cancelled sale never showed a receipt, so it cannot arrive as an offline one.
   const cancelled = await selectIn(
     sales.filter((sale) => !sale.createdOffline).map((sale) => sale.id),
-    (some) =>
-      db
-        .selectFrom('cancellations')
-        .select(['id', 'shiftId'])
-        .where('tenantId', '=', tenantId)
-        .where('id', 'in', some),
+    (some) => cancellationsOf(actor, tenantId, ...some),
   );
   const customers = await loadCustomers(actor, sales.filter(onCredit));
   return { products, usages, stored: byId(stored), cancelled, customers };

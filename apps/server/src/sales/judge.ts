@@ -32,7 +32,9 @@ const UNKNOWN: Snapshot = {
 export function withSnapshots(sale: SaleUpload, products: Products): RungSale {
   const lines = sale.lines.map((line): SaleLine => {
     const product = products.get(line.productId);
-    return { ...(product ? snapshotOf(product, (id) => products.get(id)) : UNKNOWN), ...line };
+    const snapshot = product ? snapshotOf(product, (id) => products.get(id)) : UNKNOWN;
+    // V8 takes a slow path for a second spread that adds keys.
+    return Object.assign({}, snapshot, line);
   });
   return { ...sale, lines };
 }

@@ -16,6 +16,7 @@ import {
 import { onCredit } from './judge';
 import { saleMovements, type SaleRow } from './rows';
 import { insertRows, selectIn } from '../db/bulk';
+import { prepared } from '../db/prepared';
 import { flag, type Row } from '../db/tables';
 import { chargeAccounts } from '../invoices/credit-sales';
 import { nowIso } from '../site';
@@ -86,21 +87,24 @@ function raise(row: SaleRow, name: string): void {
   row.review = 'waiting';
 }
 
+const usedReferences = prepared((db, tenantId: string, ...keys: string[]) =>
+  db
+    .selectFrom('saleReferences')
+    .select('reference')
+    .distinct()
+    .where('tenantId', '=', tenantId)
+    .where('reference', 'in', keys),
+);
+
 async function noteReferences(actor: Actor, sales: NewSale[]): Promise<void> {
-  const { db, tenantId } = actor;
+  const { tenantId } = actor;
   const keyed = sales.map(({ sale, row }) => ({
     row,
     keys: referenceKeys(sale.payments).filter(Boolean),
   }));
   const stored = await selectIn(
     keyed.flatMap(({ keys }) => keys),
-    (keys) =>
-      db
-        .selectFrom('saleReferences')
-        .select('reference')
-        .distinct()
-        .where('tenantId', '=', tenantId)
-        .where('reference', 'in', keys),
+    (keys) => usedReferences(actor, tenantId, ...keys),
   );
   const known = new Set(stored.map(({ reference }) => reference));
   const rows: Row<'saleReferences'>[] = [];

@@ -5,12 +5,12 @@ import { selectIn } from '../db/bulk';
 import { invoicesOfSales } from '../invoices/credit-sales';
 import { moveStock, type Movement } from '../stock/ledger';
 
-import type { Actor } from '../auth/actor';
+import type { Actor, Scope } from '../auth/actor';
 import type { Row } from '../db/tables';
 
 export type SaleRow = Row<'sales'>;
 
-export const salesOf = ({ db, tenantId }: Actor) =>
+export const salesOf = ({ db, tenantId }: Scope) =>
   db.selectFrom('sales').where('tenantId', '=', tenantId);
 
 export type Judged = Pick<SaleRow, 'id' | 'status' | 'reason' | 'flags' | 'resolution'>;

@@ -1,7 +1,8 @@
 import { stockUnits, type OfflineTerms, type OfflineUsage, type RungSale } from '@companion/core';
 
 import { insertRows, selectIn } from '../db/bulk';
-import { toShiftSummary, updateShift, type ShiftRow } from '../shifts/access';
+import { prepared } from '../db/prepared';
+import { shiftUpdate, toShiftSummary, type ShiftRow } from '../shifts/access';
 import { allocationRows } from '../shifts/allocations';
 import { nowIso } from '../site';
 
@@ -15,13 +16,28 @@ export interface ShiftUsage extends OfflineUsage {
   save(): Promise<void>;
 }
 
+const allocationsFor = prepared((db, tenantId: string, shiftId: string, ...productIds: string[]) =>
+  allocationRows({ db, tenantId }, shiftId).selectAll().where('productId', 'in', productIds),
+);
+
+const noteSync = prepared(
+  (
+    db,
+    tenantId: string,
+    id: string,
+    status: ShiftRow['status'],
+    offlineTotal: number,
+    at: string,
+  ) => shiftUpdate({ db, tenantId }, id, { status, offlineTotal, lastSyncAt: at }),
+);
+
 export async function loadUsage(
   actor: Actor,
   shift: ShiftRow,
   productIds: Iterable<string>,
 ): Promise<ShiftUsage> {
   const rows = await selectIn(shift.allocationsRequired ? productIds : [], (ids) =>
-    allocationRows(actor, shift.id).selectAll().where('productId', 'in', ids),
+    allocationsFor(actor, actor.tenantId, shift.id, ...ids),
   );
   const allocations = new Map(rows.map((row) => [row.productId, row]));
 
@@ -41,11 +57,15 @@ export async function loadUsage(
       }
     },
     async save() {
-      await updateShift(actor, shift.id, {
-        status: shift.status === 'prepared' ? 'open' : shift.status,
-        offlineTotal: usage.offlineTotal,
-        lastSyncAt: nowIso(actor),
-      });
+      const status = shift.status === 'prepared' ? 'open' : shift.status;
+      await noteSync(
+        actor,
+        actor.tenantId,
+        shift.id,
+        status,
+        usage.offlineTotal,
+        nowIso(actor),
+      ).execute();
       await insertRows(actor, 'allocations', rows, {
         on: ['tenantId', 'shiftId', 'productId'],
         update: ['usedMilli'],

@@ -1,5 +1,6 @@
-import { may, mayUseLocation, type Actor } from '../auth/actor';
+import { may, mayUseLocation, type Actor, type Scope } from '../auth/actor';
 import { byId, selectIn } from '../db/bulk';
+import { prepared } from '../db/prepared';
 import { conflict, forbidden, found } from '../refusal';
 
 import type { Row } from '../db/tables';
@@ -32,14 +33,18 @@ export function toShiftSummary(row: ShiftRow): ShiftSummary {
   };
 }
 
-export const shiftsOf = ({ db, tenantId }: Actor) =>
+export const shiftsOf = ({ db, tenantId }: Scope) =>
   db.selectFrom('shifts').selectAll().where('tenantId', '=', tenantId);
+
+const shiftsWithIds = prepared((db, tenantId: string, ...ids: string[]) =>
+  shiftsOf({ db, tenantId }).where('id', 'in', ids),
+);
 
 export async function loadShifts(
   actor: Actor,
   ids: Iterable<string>,
 ): Promise<Map<string, ShiftRow>> {
-  return byId(await selectIn(ids, (some) => shiftsOf(actor).where('id', 'in', some)));
+  return byId(await selectIn(ids, (some) => shiftsWithIds(actor, actor.tenantId, ...some)));
 }
 
 export function demandBusiness(actor: Actor): void {
@@ -77,15 +82,5 @@ export const maySell = (actor: Actor, shift: ShiftRow): boolean =>
   may(actor, 'pos.sell') &&
   mayUseLocation(actor, shift.locationId);
 
-export async function updateShift(
-  actor: Actor,
-  id: string,
-  changes: Partial<ShiftRow>,
-): Promise<void> {
-  await actor.db
-    .updateTable('shifts')
-    .set(changes)
-    .where('tenantId', '=', actor.tenantId)
-    .where('id', '=', id)
-    .execute();
-}
+export const shiftUpdate = ({ db, tenantId }: Scope, id: string, changes: Partial<ShiftRow>) =>
+  db.updateTable('shifts').set(changes).where('tenantId', '=', tenantId).where('id', '=', id);

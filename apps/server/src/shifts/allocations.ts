@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { insertRows } from '../db/bulk';
 
 import type { ShiftRow } from './access';
-import type { Actor } from '../auth/actor';
+import type { Actor, Scope } from '../auth/actor';
 
 const byProduct = (rows: { productId: string; milli: number }[]): Map<string, number> =>
   new Map(rows.map((row) => [row.productId, row.milli]));
@@ -80,7 +80,7 @@ export async function reserveStock(actor: Actor, shift: ShiftRow): Promise<void>
   );
 }
 
-export const allocationRows = ({ db, tenantId }: Actor, shiftId: string) =>
+export const allocationRows = ({ db, tenantId }: Scope, shiftId: string) =>
   db.selectFrom('allocations').where('tenantId', '=', tenantId).where('shiftId', '=', shiftId);
 
 export async function allocationsOf(actor: Actor, shiftId: string): Promise<Shift['allocations']> {

@@ -6,7 +6,7 @@ import { selectIn } from '../db/bulk';
 import { salesOf, toVerdict } from '../sales/rows';
 import { strayOutcomes } from '../sales/strays';
 import { epochOf, nowIso } from '../site';
-import { demandBusiness, loadShifts, updateShift } from './access';
+import { demandBusiness, loadShifts, shiftUpdate } from './access';
 
 type Reply = AnswerOf<typeof shiftsApi.checkIn>;
 
@@ -21,7 +21,7 @@ function noteContact(
 
     const settled = shift.status === 'closing' ? 'open' : shift.status;
     const status = closing && settled !== 'closed' ? 'closing' : settled;
-    await updateShift(inside, id, { status, unsyncedCount, lastSyncAt: nowIso(inside) });
+    await shiftUpdate(inside, id, { status, unsyncedCount, lastSyncAt: nowIso(inside) }).execute();
     const register = await inside.db
       .selectFrom('registers')
       .select('offlineEnabled')

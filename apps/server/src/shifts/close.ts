@@ -4,7 +4,7 @@ import { write, type Actor } from '../auth/actor';
 import { selectIn } from '../db/bulk';
 import { Refused } from '../refusal';
 import { nowIso } from '../site';
-import { ownShift, toShiftSummary, updateShift } from './access';
+import { ownShift, shiftUpdate, toShiftSummary } from './access';
 import { reportOn } from './report';
 
 type Listed = Extract<Closing, { saleIds: string[] }>;
@@ -68,7 +68,7 @@ export function closeShift(actor: Actor, id: string, closing: Closing): Promise<
         ? { forcedBy: inside.user.displayName, forcedReason: closing.reason }
         : { countedCash: closing.countedCash, unsyncedCount: 0 }),
     };
-    await updateShift(inside, id, changes);
+    await shiftUpdate(inside, id, changes).execute();
     return toShiftSummary({ ...shift, ...changes });
   });
 }

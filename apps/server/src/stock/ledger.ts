@@ -1,6 +1,7 @@
 import { chunks } from '@companion/core';
 
 import { insertRows, selectIn } from '../db/bulk';
+import { prepared } from '../db/prepared';
 
 import type { Row } from '../db/tables';
 import type { Site } from '../site';
@@ -16,16 +17,20 @@ const COUNTS_AT_ONCE = 100;
 const keyOf = (place: Pick<Level, 'locationId' | 'productId'>): string =>
   place.locationId + place.productId;
 
+const storedLevels = prepared((db, ...productIds: string[]) =>
+  db.selectFrom('stockLevels').selectAll().where('productId', 'in', productIds),
+);
+
 /** Appends entries to the ledger, and saves the levels as `apply` leaves them. */
 async function post(
   owner: Owner,
   entries: readonly Movement[],
   apply: (levelOf: (entry: Movement) => Level) => void,
 ): Promise<void> {
-  const { db, tenantId } = owner;
+  const { tenantId } = owner;
   const stored = await selectIn(
     entries.map((entry) => entry.productId),
-    (ids) => db.selectFrom('stockLevels').selectAll().where('productId', 'in', ids),
+    (ids) => storedLevels(owner, ...ids),
   );
   const known = new Map(stored.map((level) => [keyOf(level), level]));
   const touched = new Map<string, Level>();
