@@ -1,5 +1,4 @@
 import { fail, ok, type Capture, type CaptureCheck, type Result } from '@companion/core';
-import sharp from 'sharp';
 
 import { findThreat } from './clamd';
 
@@ -9,6 +8,8 @@ const MAX_MEGAPIXELS = 64;
 
 /** Only the pixels survive, turned upright: sharp writes no metadata unless it is asked to. */
 async function reencode(bytes: Uint8Array): Promise<Result<Uint8Array>> {
+  // Loaded on first use: it holds 20 MB.
+  const { default: sharp } = await import('sharp');
   try {
     // Many phones write JPEGs that draw a harmless warning, so only errors count.
     const image = sharp(bytes, { failOn: 'error', limitInputPixels: false });
