@@ -12,7 +12,7 @@ import {
 } from '@companion/core';
 
 import { demand, may, type Actor } from '../auth/actor';
-import { newestAcross } from '../db/paging-across';
+import { pageAcross } from '../db/paging-across';
 
 function decidableTypes(actor: Actor, filter: ApprovalFilter): ApprovalType[] {
   demand(actor, ...APPROVERS);
@@ -29,7 +29,7 @@ export function pageRequests(
 ): Promise<Page<Approval>> {
   const all = db.selectFrom('approvals').selectAll();
   const parts = types.map((type) => all.where((eb) => eb.and({ tenantId, type, status })));
-  return newestAcross('approvals', parts, (ids) => all.where('id', 'in', ids), query);
+  return pageAcross(parts, { by: 'createdAt', descending: true }, query);
 }
 
 export const listApprovals = (

@@ -6,6 +6,7 @@ import {
   type PageQuery,
   type Product,
 } from '@companion/core';
+import { sql, type RawBuilder } from 'kysely';
 
 import { demand, may, type Actor } from '../auth/actor';
 import { byId, selectIn } from '../db/bulk';
@@ -18,6 +19,7 @@ import { usableLocation } from '../stock/locations';
 import type { Row } from '../db/tables';
 
 const CHANGES_AT_ONCE = 2000;
+const FEW_HELD = 2000;
 
 const COLUMNS = [
   'id',
@@ -72,32 +74,35 @@ export async function loadProducts(
   return byId([...products, ...parts]);
 }
 
+const ofBusiness = ({ tenantId }: Actor): RawBuilder<boolean> => sql`"tenantId" = ${tenantId}`;
+
+/** A query condition: the product is in stock at this location, and so is the business's. */
+async function heldAt(actor: Actor, locationId: string): Promise<RawBuilder<boolean>> {
+  demand(actor, 'stock.view');
+  await usableLocation(actor, locationId);
+  const held = actor.db
+    .selectFrom('stockLevels')
+    .select('productId')
+    .where('locationId', '=', locationId)
+    .where('milli', '!=', 0);
+  // A few are quicker to sort than to find in the catalogue's order.
+  return (await held.limit(1).offset(FEW_HELD).executeTakeFirst())
+    ? sql`${ofBusiness(actor)} and exists ${held.where('productId', '=', sql.ref<string>('products.id'))}`
+    : sql`id in ${held}`;
+}
+
 export async function searchProducts(
   actor: Actor,
   query: PageQuery & { q?: string; locationId?: string },
 ): Promise<AnswerOf<typeof catalogueApi.products>> {
   demand(actor, ...CATALOGUE_READERS);
   const { q = '', locationId } = query;
-  let products = actor.db
+  const products = actor.db
     .selectFrom('products')
     .selectAll()
-    .where('tenantId', '=', actor.tenantId)
+    .where(locationId ? await heldAt(actor, locationId) : ofBusiness(actor))
     .where('archived', '=', 0)
     .where((eb) => eb.or([q, ...gtinsOf(q)].map((text) => matching('search', text))));
-  if (locationId) {
-    demand(actor, 'stock.view');
-    await usableLocation(actor, locationId);
-    products = products.where((eb) =>
-      eb.exists(
-        eb
-          .selectFrom('stockLevels')
-          .select('milli')
-          .whereRef('productId', '=', 'products.id')
-          .where('locationId', '=', locationId)
-          .where('milli', '!=', 0),
-      ),
-    );
-  }
   const page = await pageOf(products, { by: 'search' }, query);
   const stock = may(actor, 'stock.view')
     ? await stockOf(

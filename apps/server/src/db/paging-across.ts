@@ -1,27 +1,23 @@
-import { pageOf } from './paging';
+import { cutPage, rowsAfter, type Order } from './paging';
 
 import type { Page, PageQuery } from '@companion/core';
 import type { SelectQueryBuilder } from 'kysely';
 
+const compare = <Value>(one: Value, other: Value): number =>
+  Number(one > other) - Number(one < other);
+
 /**
- * One newest-first page over a few disjoint queries. No index orders an `in (…)` of their keys,
- * so each is paged by its own, and `among` is given the candidates' ids to page again.
+ * One page over a few disjoint queries. No index orders an `in (…)` of their keys, so each is paged
+ * by its own and they are merged here. Order by numbers or ASCII, which sort here as they do there.
  */
-export async function newestAcross<
-  DB,
-  From extends keyof DB,
-  Found extends { id: string; createdAt: string },
->(
-  table: string,
+export async function pageAcross<DB, From extends keyof DB, Found extends { id: string }>(
   parts: SelectQueryBuilder<DB, From, Found>[],
-  among: (ids: string[]) => SelectQueryBuilder<DB, From, Found>,
+  order: Order<Found>,
   query: PageQuery,
 ): Promise<Page<Found>> {
-  const order = { by: 'createdAt', descending: true, table } as const;
-  const pages: Page<Found>[] = [];
-  for (const part of parts) pages.push(await pageOf(part, order, query));
-  const filled = pages.filter((page) => page.items.length > 0);
-  if (filled.length < 2) return filled[0] ?? { items: [], nextCursor: null };
-  // A part with more to give has filled its page, so with a second part this page has a cursor too.
-  return pageOf(among(filled.flatMap((page) => page.items.map((item) => item.id))), order, query);
+  const { by, descending } = order;
+  const rows: Found[] = [];
+  for (const part of parts) rows.push(...(await rowsAfter(part, order, query)));
+  rows.sort((one, other) => compare(one[by], other[by]) || compare(one.id, other.id));
+  return cutPage(descending ? rows.reverse() : rows, order, query);
 }

@@ -15,7 +15,7 @@ function readCursor(cursor: string, sample: z.ZodType<string | number>): [string
   }
 }
 
-interface Order<Found> {
+export interface Order<Found> {
   /** A selected column that is never null. Back `(tenantId, …filters, column, id)` with an index. */
   by: keyof Found & string;
   descending?: boolean;
@@ -24,12 +24,12 @@ interface Order<Found> {
   table?: string;
 }
 
-/** Pages by position in an index, so a deep page costs no more than the first. */
-export async function pageOf<DB, From extends keyof DB, Found extends { id: string }>(
+/** A page's rows, and one more if there are any. */
+export function rowsAfter<DB, From extends keyof DB, Found extends { id: string }>(
   query: SelectQueryBuilder<DB, From, Found>,
   { by, descending, numeric, table }: Order<Found>,
   { cursor, limit = PAGE_SIZE }: PageQuery,
-): Promise<Page<Found>> {
+): Promise<Found[]> {
   const column = (name: string): RawBuilder<unknown> => sql.ref(table ? `${table}.${name}` : name);
   const direction = descending ? 'desc' : 'asc';
   let page = query.orderBy(column(by), direction).orderBy(column('id'), direction);
@@ -38,7 +38,14 @@ export async function pageOf<DB, From extends keyof DB, Found extends { id: stri
     const past = sql.raw(descending ? '<' : '>');
     page = page.where(sql<boolean>`(${column(by)}, ${column('id')}) ${past} (${value}, ${id})`);
   }
-  const rows: Found[] = await page.limit(limit + 1).execute();
+  return page.limit(limit + 1).execute();
+}
+
+export function cutPage<Found extends { id: string }>(
+  rows: Found[],
+  { by }: Order<Found>,
+  { limit = PAGE_SIZE }: PageQuery,
+): Page<Found> {
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit),
@@ -46,6 +53,18 @@ export async function pageOf<DB, From extends keyof DB, Found extends { id: stri
       ? Buffer.from(JSON.stringify([last[by], last.id])).toString('base64url')
       : null,
   };
+}
+
+/**
+ * Pages by position in an index, so a deep page costs no more than the first. SQLite seeks by one
+ * bound on each side, so past the first page the query must not bound where the column starts.
+ */
+export async function pageOf<DB, From extends keyof DB, Found extends { id: string }>(
+  rows: SelectQueryBuilder<DB, From, Found>,
+  order: Order<Found>,
+  query: PageQuery,
+): Promise<Page<Found>> {
+  return cutPage(await rowsAfter(rows, order, query), order, query);
 }
 
 export const mapPage = <From, To>(page: Page<From>, view: (item: From) => To): Page<To> => ({

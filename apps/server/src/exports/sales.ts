@@ -17,12 +17,11 @@ import {
   type CsvExport,
   type Period,
 } from './csv';
-import { atPermittedLocation, demand, type Actor } from '../auth/actor';
+import { demand, type Actor } from '../auth/actor';
 import { byId } from '../db/bulk';
-import { pageOf } from '../db/paging';
 import { found } from '../refusal';
 import { salesOf, toSales, type SaleRow } from '../sales/rows';
-import { permittedLocations } from '../stock/locations';
+import { pageAtPermittedLocations, permittedLocations } from '../stock/locations';
 
 /** No time zone is further than this from UTC. */
 const ZONE_MS = 15 * 3_600_000;
@@ -68,14 +67,17 @@ export async function exportSales(actor: Actor, period: Period = {}): Promise<Cs
     ['id', ({ sale }) => sale.id],
   ];
 
-  let sales = salesOf(actor)
-    .selectAll()
-    .where('status', '!=', 'cancelled')
-    .where(atPermittedLocation(actor, 'locationId'));
-  if (from) sales = sales.where('createdAt', '>=', toIso(Date.parse(from) - ZONE_MS));
+  let sales = salesOf(actor).selectAll().where('status', '!=', 'cancelled');
   if (to) sales = sales.where('createdAt', '<', toIso(Date.parse(to) + DAY_MS + ZONE_MS));
+  // Past the first page, the cursor is the lower bound.
+  const first = from ? sales.where('createdAt', '>=', toIso(Date.parse(from) - ZONE_MS)) : sales;
   return csvExport(actor, 'sales', columns, async (query) => {
-    const page = await pageOf(sales, { by: 'createdAt' }, query);
+    const page = await pageAtPermittedLocations(
+      actor,
+      query.cursor ? sales : first,
+      { by: 'createdAt' },
+      query,
+    );
     const rows = page.items.filter(
       (row) => (!from || dayOf(row) >= from) && (!to || dayOf(row) <= to),
     );

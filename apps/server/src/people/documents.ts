@@ -2,7 +2,7 @@ import { notify, withdrawNotices } from './notifications';
 import { employeesOf, findEmployee, ownRecord } from './records';
 import { demand, write, type Actor } from '../auth/actor';
 import { mapPage, pageOf } from '../db/paging';
-import { newestAcross } from '../db/paging-across';
+import { pageAcross } from '../db/paging-across';
 import { flag, type Row } from '../db/tables';
 import { deleteFile, readFile, storeFile, trueType } from '../files/store';
 import { found } from '../refusal';
@@ -11,18 +11,17 @@ import { nowIso } from '../site';
 import type { DocumentDetails, Page, PageQuery, StaffDocument } from '@companion/core';
 
 const ALL_STAFF = 'all';
+const NEWEST_FIRST = { by: 'createdAt', descending: true, table: 'staffDocuments' } as const;
 
 type DocumentRow = Row<'staffDocuments'> & { employeeName: string | null };
 
-const everyDocument = ({ db }: Actor) =>
+const documentsOf = ({ db, tenantId }: Actor) =>
   db
     .selectFrom('staffDocuments')
     .leftJoin('employees', 'employees.id', 'staffDocuments.audience')
     .selectAll('staffDocuments')
-    .select('employees.name as employeeName');
-
-const documentsOf = (actor: Actor) =>
-  everyDocument(actor).where('staffDocuments.tenantId', '=', actor.tenantId);
+    .select('employees.name as employeeName')
+    .where('staffDocuments.tenantId', '=', tenantId);
 
 const toDocument = (row: DocumentRow): StaffDocument => ({
   id: row.id,
@@ -47,8 +46,7 @@ export async function listOwnDocuments(
   const parts = (await ownAudiences(actor)).map((audience) =>
     sharedDocuments(actor).where('audience', '=', audience),
   );
-  const among = (ids: string[]) => everyDocument(actor).where('staffDocuments.id', 'in', ids);
-  return mapPage(await newestAcross('staffDocuments', parts, among, query), toDocument);
+  return mapPage(await pageAcross(parts, NEWEST_FIRST, query), toDocument);
 }
 
 async function ownRow(actor: Actor, id: string): Promise<DocumentRow> {
@@ -84,8 +82,7 @@ export async function listDocuments(
   demand(actor, 'hr.manage');
   if (audience && audience !== ALL_STAFF) await findEmployee(actor, audience);
   const rows = audience ? documentsOf(actor).where('audience', '=', audience) : documentsOf(actor);
-  const order = { by: 'createdAt', descending: true, table: 'staffDocuments' } as const;
-  return mapPage(await pageOf(rows, order, query), toDocument);
+  return mapPage(await pageOf(rows, NEWEST_FIRST, query), toDocument);
 }
 
 async function announce(actor: Actor, { id, audience, title }: DocumentRow): Promise<void> {

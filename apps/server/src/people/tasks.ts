@@ -34,7 +34,8 @@ function tasksOf({ db, tenantId }: Actor, assigneeId?: string) {
 
 async function pageTasks(actor: Actor, query: TaskQuery, assigneeId?: string): Promise<Page<Task>> {
   let rows = tasksOf(actor, assigneeId).select('rank');
-  if (query.status) rows = rows.where('rank', query.status === 'done' ? '>' : '<', DONE_RANKS);
+  if (query.status === 'done' && query.cursor) rows = rows.where('status', '=', 'done');
+  else if (query.status) rows = rows.where('rank', query.status === 'done' ? '>' : '<', DONE_RANKS);
   const page = await pageOf(rows, { by: 'rank', table: 'tasks' }, query);
   return mapPage(page, ({ rank: _, ...task }) => task);
 }

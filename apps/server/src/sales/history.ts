@@ -1,8 +1,9 @@
-import { atPermittedLocation, demand, may, mayUseLocation, type Actor } from '../auth/actor';
+import { demand, may, mayUseLocation, type Actor } from '../auth/actor';
 import { matching, pageOf } from '../db/paging';
 import { forbidden, found } from '../refusal';
 import { salesOf, toSales, type SaleRow } from './rows';
 import { loadShifts } from '../shifts/access';
+import { pageAtPermittedLocations } from '../stock/locations';
 
 import type { Page, PageQuery, Permission, Sale } from '@companion/core';
 
@@ -15,22 +16,33 @@ interface SalesQuery extends PageQuery {
   review?: 'waiting' | 'done';
 }
 
-export async function listSales(actor: Actor, query: SalesQuery): Promise<Page<Sale>> {
-  demand(actor, 'pos.sell', ...SEE_OTHERS);
+async function pageSales(actor: Actor, query: SalesQuery): Promise<Page<SaleRow>> {
   const { q, shiftId, review } = query;
+  const order = { by: 'createdAt', descending: true } as const;
+  const seesOthers = may(actor, ...SEE_OTHERS);
   let sales = salesOf(actor)
     .selectAll()
     .where('status', '!=', 'cancelled')
     .where(matching('search', q));
-  sales = may(actor, ...SEE_OTHERS)
-    ? sales.where(atPermittedLocation(actor, 'locationId'))
-    : sales.where('cashierId', '=', actor.user.id);
   if (review) sales = sales.where('review', '=', review);
-  if (shiftId) {
-    found((await loadShifts(actor, [shiftId])).get(shiftId), 'shift');
-    sales = sales.where('shiftId', '=', shiftId);
+  if (!shiftId) {
+    return seesOthers
+      ? pageAtPermittedLocations(actor, sales, order, query)
+      : pageOf(sales.where('cashierId', '=', actor.user.id), order, query);
   }
-  const page = await pageOf(sales, { by: 'createdAt', descending: true }, query);
+  // A sale has its shift's cashier and location, so checking those once leaves one index to choose.
+  const { cashierId, locationId } = found(
+    (await loadShifts(actor, [shiftId])).get(shiftId),
+    'shift',
+  );
+  const visible = seesOthers ? mayUseLocation(actor, locationId) : cashierId === actor.user.id;
+  if (!visible) return { items: [], nextCursor: null };
+  return pageOf(sales.where('shiftId', '=', shiftId), order, query);
+}
+
+export async function listSales(actor: Actor, query: SalesQuery): Promise<Page<Sale>> {
+  demand(actor, 'pos.sell', ...SEE_OTHERS);
+  const page = await pageSales(actor, query);
   return { ...page, items: await toSales(actor, page.items) };
 }
 

@@ -2,6 +2,7 @@ import { shiftsOf, toShiftSummary } from './access';
 import { atPermittedLocation, demand, may, type Actor } from '../auth/actor';
 import { selectIn } from '../db/bulk';
 import { mapPage, pageOf } from '../db/paging';
+import { pageAtPermittedLocations } from '../stock/locations';
 
 import type { Page, PageQuery, Register, ShiftSummary } from '@companion/core';
 
@@ -37,11 +38,9 @@ export async function listRegisters(actor: Actor, query: PageQuery): Promise<Pag
 
 export async function listShifts(actor: Actor, query: PageQuery): Promise<Page<ShiftSummary>> {
   demand(actor, 'pos.sell', 'pos.manage');
-  const shifts = may(actor, 'pos.manage')
-    ? shiftsOf(actor).where(atPermittedLocation(actor, 'locationId'))
-    : shiftsOf(actor).where('cashierId', '=', actor.user.id);
-  return mapPage(
-    await pageOf(shifts, { by: 'preparedAt', descending: true }, query),
-    toShiftSummary,
-  );
+  const order = { by: 'preparedAt', descending: true } as const;
+  const page = may(actor, 'pos.manage')
+    ? await pageAtPermittedLocations(actor, shiftsOf(actor), order, query)
+    : await pageOf(shiftsOf(actor).where('cashierId', '=', actor.user.id), order, query);
+  return mapPage(page, toShiftSummary);
 }

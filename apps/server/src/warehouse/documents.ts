@@ -1,7 +1,7 @@
 import { atPermittedLocation, demand, may, mayUseLocation, type Actor } from '../auth/actor';
-import { pageOf } from '../db/paging';
 import { forbidden, found } from '../refusal';
 import { stockOf } from '../stock/levels';
+import { pageAtPermittedLocations } from '../stock/locations';
 
 import type {
   Page,
@@ -47,13 +47,16 @@ export function listDocs(
   query: PageQuery & { status?: WarehouseDoc['status'] },
 ): Promise<Page<WarehouseDocSummary>> {
   demand(actor, ...READERS);
-  let docs = summariesOf(actor)
-    .where(atPermittedLocation(actor, 'locationId'))
-    .where((eb) =>
-      eb.or([eb('toLocationId', 'is', null), atPermittedLocation(actor, 'toLocationId')]),
-    );
+  let docs = summariesOf(actor).where((eb) =>
+    eb.or([eb('toLocationId', 'is', null), atPermittedLocation(actor, 'toLocationId')]),
+  );
   if (query.status) docs = docs.where('status', '=', query.status);
-  return pageOf(docs, { by: 'number', numeric: true, descending: true, table: 'docs' }, query);
+  return pageAtPermittedLocations(
+    actor,
+    docs,
+    { by: 'number', numeric: true, descending: true, table: 'docs' },
+    query,
+  );
 }
 
 /** A document of this business (else 404), all of whose locations the actor may use (else 403). */

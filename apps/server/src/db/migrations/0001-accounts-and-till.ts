@@ -6,6 +6,7 @@ const OF_SHIFT = {
   table: 'shifts',
   key: ['tenantId', 'id'],
 };
+const REVIEWED = 'review is not null';
 
 async function accounts({ table }: Builder): Promise<void> {
   await table('site', { id: 'int', epoch: 'text' }, { key: ['id'] });
@@ -228,6 +229,7 @@ async function shifts({ table }: Builder): Promise<void> {
         { columns: ['registerId', 'number'], unique: true },
         { columns: ['tenantId', 'preparedAt', 'id'] },
         { columns: ['tenantId', 'cashierId', 'preparedAt', 'id'] },
+        { columns: ['tenantId', 'locationId', 'preparedAt', 'id'] },
       ],
     },
   );
@@ -318,7 +320,11 @@ async function sales({ table }: Builder): Promise<void> {
         { columns: ['tenantId', 'createdAt', 'id'] },
         { columns: ['tenantId', 'shiftId', 'createdAt', 'id'] },
         { columns: ['tenantId', 'cashierId', 'createdAt', 'id'] },
-        { columns: ['tenantId', 'review', 'createdAt', 'id'], where: 'review is not null' },
+        { columns: ['tenantId', 'locationId', 'createdAt', 'id'] },
+        { columns: ['tenantId', 'review', 'createdAt', 'id'], where: REVIEWED },
+        { columns: ['tenantId', 'shiftId', 'review', 'createdAt', 'id'], where: REVIEWED },
+        { columns: ['tenantId', 'cashierId', 'review', 'createdAt', 'id'], where: REVIEWED },
+        { columns: ['tenantId', 'locationId', 'review', 'createdAt', 'id'], where: REVIEWED },
       ],
     },
   );

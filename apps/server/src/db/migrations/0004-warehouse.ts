@@ -34,6 +34,8 @@ export async function warehouse({ table }: Builder): Promise<void> {
       indexes: [
         { columns: ['tenantId', 'number', 'id'] },
         { columns: ['tenantId', 'status', 'number', 'id'] },
+        { columns: ['tenantId', 'locationId', 'number', 'id'] },
+        { columns: ['tenantId', 'locationId', 'status', 'number', 'id'] },
       ],
     },
   );

@@ -32,6 +32,7 @@ export async function captures({ table }: Builder): Promise<void> {
         { columns: ['tenantId', 'createdAt', 'id'] },
         { columns: ['tenantId', 'status', 'createdAt', 'id'] },
         { columns: ['tenantId', 'uploadedBy', 'createdAt', 'id'] },
+        { columns: ['tenantId', 'uploadedBy', 'status', 'createdAt', 'id'] },
         { columns: ['scanAfter'], where: '"scanAfter" is not null' },
       ],
     },
