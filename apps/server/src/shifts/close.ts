@@ -51,7 +51,7 @@ export function closeShift(actor: Actor, id: string, closing: Closing): Promise<
     if (shift.status === 'closed') {
       // A shift that was forced closed while its cashier was counting still takes that count.
       if (!('force' in closing) && shift.countedCash === null)
-        await updateShift(inside, id, { countedCash: closing.countedCash });
+        await shiftUpdate(inside, id, { countedCash: closing.countedCash }).execute();
       return toShiftSummary(shift);
     }
 
