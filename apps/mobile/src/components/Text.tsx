@@ -9,7 +9,7 @@ export interface Props extends TextProps {
 
 const useInks = themedStyles((colours) =>
   Object.fromEntries(
-    Object.entries(colours).map(([role, color]) => [role, { color, flexShrink: 1 }]),
+    Object.entries(colours).map(([role, color]) => [role, { color, flexShrink: 1, minWidth: 0 }]),
   ),
 );
 

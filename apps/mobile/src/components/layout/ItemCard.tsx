@@ -22,14 +22,14 @@ interface Props extends PropsWithChildren {
 export function ItemCard({ title, subtitle, amount, figure, status, children, ...card }: Props) {
   return (
     <Card {...card}>
-      <Row style={{ alignItems: 'flex-start' }}>
-        <View style={{ flex: 1, gap: 4 }}>
+      <Row wrap style={{ alignItems: 'flex-start' }}>
+        <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 4 }}>
           <Text size="strong" numberOfLines={2}>
             {title}
           </Text>
           {!!subtitle && <Hint>{subtitle}</Hint>}
         </View>
-        <View style={{ alignItems: 'flex-end', gap: 4, maxWidth: '60%' }}>
+        <View style={{ alignItems: 'flex-end', gap: 4, maxWidth: '100%', marginLeft: 'auto' }}>
           {typeof amount === 'number' && <Amount value={amount} />}
           {!!figure && <Text size="strong">{figure}</Text>}
           {status && <Pill {...status} />}

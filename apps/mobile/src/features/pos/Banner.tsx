@@ -42,7 +42,7 @@ function describe(
   if (online)
     return {
       tone: only || low ? 'waiting' : 'good',
-      text: `Online · ${only}${left} offline${low}`,
+      text: `Online · ${only}${left} left to sell offline${low}`,
     };
   const text = `Offline · ${only}${left} left${low}`;
   return runningOut ? { tone: 'bad', text: `${text}. Reconnect soon.` } : { tone: 'waiting', text };

@@ -14,14 +14,15 @@ import { Messages } from './messages';
 export function CartTotal() {
   const lines = useTill(({ cart }) => cart.lines);
   const held = useTill(({ cart }) => cart.tenders.length > 0);
+  const total = useMoney()(saleTotal(lines));
   const count = `Cart · ${plural(lines.length, 'line')}${held ? ' · partly paid' : ''}`;
   return (
     <View style={{ flexShrink: 1 }}>
       <Text size="label" colour="quiet">
         {lines.length > 0 || held ? count : 'The cart is empty'}
       </Text>
-      <Text size="title" style={{ fontVariant: ['tabular-nums'] }}>
-        {useMoney()(saleTotal(lines))}
+      <Text size={total.length > 14 ? 'strong' : 'title'} style={{ fontVariant: ['tabular-nums'] }}>
+        {total}
       </Text>
     </View>
   );

@@ -31,7 +31,7 @@ const useStyles = themedStyles(({ action }) => ({
   row: { flexDirection: 'row', paddingVertical: 4, gap: 8 },
   tile: { flex: 1, minHeight: TILE_HEIGHT, padding: 12, gap: 4 },
   gap: { flex: 1, paddingHorizontal: 13 },
-  name: { flexGrow: 1 },
+  name: { marginBottom: 'auto' },
   badge: {
     position: 'absolute',
     top: -5,
