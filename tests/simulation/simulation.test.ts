@@ -10,6 +10,11 @@ test('a seed replays exactly, and another seed differs', async () => {
   expect(await simulate(7)).toEqual(first);
 });
 
+// A seed's course shifts when the engine changes, so each fault that these found also has a test in `tests/till`.
+test.each([121, 379, 526, 1386])('seed %i, which once failed, passes', async (seed) => {
+  expect((await simulate(seed)).violation).toBeUndefined();
+});
+
 test.each(Object.keys(PLANTED))('the simulation catches %s', async (name) => {
   const faulty = await withPlanted(name);
   let caught;
