@@ -43,7 +43,7 @@ test('field case 18: a scanner adds twice, and cannot touch Pay; field case 17: 
   await expect(tender).toHaveValue('');
   await choose(page, 'Mobile money');
   await page.getByLabel('Reference').focus();
-  await scanner(page, BREAD);
+  await page.keyboard.type(`${BREAD}\n`, { delay: 150 });
   await expect(page.getByLabel('Reference')).toHaveValue('');
   expect(await salesOnServer(demo)).toEqual([]);
   await choose(page, 'Cash');

@@ -13,7 +13,6 @@ import { useWorkspace } from '@/providers/workspace';
 
 import { useReport } from './messages';
 import { Wedge } from './Wedge';
-import { SCANNER_GAP_MS } from './wedge-timing';
 
 import type { Product } from '@companion/core';
 
@@ -74,8 +73,12 @@ export function Scanning({ blocked, children }: PropsWithChildren<{ blocked: boo
   );
 }
 
+/** A scanner types a whole code, then Enter, with less than this between keys. */
+const SCANNER_GAP_MS = 120;
+
 /** Props for a payment field, which take back whatever a scanner types into it. */
 export function useScanProof(value: string, setValue: (text: string) => void) {
+  const { catalogue } = useWorkspace().till;
   const scan = useScan();
   const burst = useRef({ before: '', keys: 0, at: 0 });
   return {
@@ -91,9 +94,18 @@ export function useScanProof(value: string, setValue: (text: string) => void) {
     },
     onSubmitEditing(): void {
       const { before, keys, at } = burst.current;
-      if (keys < 4 || Date.now() - at > SCANNER_GAP_MS) return;
-      setValue(before);
-      scan(value.slice(before.length));
+      const quick = keys >= 4 && Date.now() - at <= SCANNER_GAP_MS;
+      // A slow phone stretches the gaps, so a product's barcode is known by its digits too.
+      const barcode = [13, 14, 12, 8]
+        .map((length) => value.slice(-length))
+        .find((tail) => tail.length >= 8 && catalogue.byCode(tail).length > 0);
+      const code =
+        quick && value.length - before.length >= (barcode?.length ?? 0)
+          ? value.slice(before.length)
+          : barcode;
+      if (!code) return;
+      setValue(value.slice(0, -code.length));
+      scan(code);
     },
   };
 }
