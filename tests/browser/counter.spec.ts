@@ -55,6 +55,7 @@ test('field case 18: a scanner adds twice, and cannot touch Pay; field case 17: 
   await press(page, /^Sweets/, 'One more Sweets', 'Pay');
   await see(page, 'KES 14.90');
   await press(page, 'One fewer Sweets', '1', '0', 'Take cash');
+  await see(page, 'Change due');
   await see(page, 'KES 2.55');
   await scanner(page, '123456');
   await see(page, 'No product has the code 123456.');
