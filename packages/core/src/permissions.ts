@@ -60,6 +60,12 @@ export const ROLE_PERMISSIONS: Record<Role, readonly Permission[]> = {
   employee: ['self.service'],
 };
 
+const INVOICE_WORK: readonly string[] = ['invoice.draft', 'invoice.issue', 'payment.record'];
+
+/** Work on an invoice starts by opening it, so each kind of it includes viewing. */
+export const withImplied = (held: string[]): string[] =>
+  held.some((name) => INVOICE_WORK.includes(name)) ? [...held, 'invoice.view'] : held;
+
 export interface Grants {
   permissions: readonly string[];
   modules: readonly string[];

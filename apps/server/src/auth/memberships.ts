@@ -1,6 +1,7 @@
 import {
   BUSINESS_ROLES,
   ROLE_PERMISSIONS,
+  withImplied,
   type Account,
   type Membership,
   type User,
@@ -42,7 +43,7 @@ function permissionsOf({ kind, role, grants }: MembershipRow): string[] {
   if (kind === 'employee') return [...ROLE_PERMISSIONS.employee];
   const preset = BUSINESS_ROLES.find((name) => name === role);
   const granted: string[] = JSON.parse(grants);
-  return [...new Set([...(preset ? ROLE_PERMISSIONS[preset] : []), ...granted])];
+  return [...new Set(withImplied([...(preset ? ROLE_PERMISSIONS[preset] : []), ...granted]))];
 }
 
 function toMembership(row: MembershipRow): Membership {

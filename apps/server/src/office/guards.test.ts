@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { BUSINESS_PERMISSIONS } from '@companion/core';
+import { BUSINESS_PERMISSIONS, withImplied } from '@companion/core';
 import { describe, expect, test } from 'vitest';
 
 import { OPEN_PAGES, PAGES } from './pages';
@@ -124,7 +124,9 @@ describe('every page of a business', () => {
         displayName: 'Most',
         passwordHash: null,
       });
-      const allElse = BUSINESS_PERMISSIONS.filter((name) => !page.needs.includes(name));
+      const allElse = BUSINESS_PERMISSIONS.filter(
+        (name) => !withImplied([name]).some((held) => page.needs.includes(held)),
+      );
       const lacking = [
         await as(await shop.join(userId, 'no-role', allElse)),
         await as(shop.staff.owner),

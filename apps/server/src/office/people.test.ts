@@ -143,6 +143,14 @@ test('a changed role applies at once, under the same membership', async () => {
   ]);
 });
 
+test('someone who is allowed to record payments can open the invoices', async () => {
+  const { shop, as, pageOf } = await staffed();
+  const cashier = await as(shop.cashier);
+  expect((await cashier.open('/invoices')).status).toBe(403);
+  await (await pageOf(shop.cashier)).press('Save', { 'Record and reverse payments': true });
+  expect(await cashier.open('/invoices')).toMatchObject({ status: 200, title: 'Invoice payments' });
+});
+
 test("an owner's own permissions cannot be given as extras", async () => {
   const { shop, pageOf } = await staffed();
   const save = (await pageOf(shop.manager)).prepare('Save');

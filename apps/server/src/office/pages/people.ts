@@ -61,7 +61,7 @@ const accessFields = async (actor: Actor, userId?: string) => ({
   ),
   grants: folded(
     'Extra permissions',
-    checkboxes('Beyond the role', EXTRAS, 'Work on invoices also needs View invoices.'),
+    checkboxes('Beyond the role', EXTRAS, 'Any work on invoices includes viewing them.'),
   ),
   locationIds: folded(
     'Limit to locations',
