@@ -38,7 +38,7 @@ interface LineProps extends Pick<Props, 'size' | 'colour'> {
 
 export function AmountLine({ label, value, size = 'small', colour }: LineProps) {
   return (
-    <Row style={{ alignItems: 'baseline' }}>
+    <Row wrap={size === 'title'} style={{ alignItems: 'baseline' }}>
       <Text size={size} colour={size === 'small' ? 'secondary' : 'text'}>
         {label}
       </Text>

@@ -1,4 +1,4 @@
-import { can, type Membership, type Permission } from '@companion/core';
+import { businessDay, can, type Membership, type Permission } from '@companion/core';
 import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
 
 import { belongingsOf, type Belongings, type Owner } from './belongings';
@@ -25,6 +25,12 @@ export const useCan = (...anyOf: Permission[]): boolean => can(useWorkspace().me
 export function useTill<Value>(pick: (till: Till) => Value): Value {
   const { till } = useWorkspace();
   return useSyncExternalStore(till.subscribe, () => pick(till));
+}
+
+/** The business's day, by trusted time. */
+export function useToday(): string {
+  const { timeZone } = useWorkspace().membership.tenant;
+  return useTill((till) => businessDay(till.now(), timeZone));
 }
 
 /** Works something out afresh from the till whenever `version` gives another value. */

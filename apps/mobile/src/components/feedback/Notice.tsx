@@ -5,6 +5,8 @@ import { useColours, type Tone } from '@/theme';
 
 import { Text } from '../Text';
 
+import type { WorkRecord } from '@companion/till';
+
 /** Draws nothing without a message. */
 export function Notice({ tone = 'bad', children }: { tone?: Tone; children?: string | false }) {
   const colours = useColours();
@@ -36,6 +38,12 @@ export const statusOf = <State extends string>(
   state: State,
   tones: Record<State, Tone>,
 ): Status => ({ tone: tones[state], label: sentenceCase(state) });
+
+/** For a draft or file that uploads by itself. */
+export const uploadStatus = ({ upload }: WorkRecord): Status =>
+  upload === 'failed'
+    ? { tone: 'bad', label: 'Upload failed' }
+    : { tone: 'waiting', label: 'Unsynced' };
 
 export function Pill({ tone, label }: Status) {
   const colours = useColours();

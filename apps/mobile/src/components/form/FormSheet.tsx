@@ -27,7 +27,11 @@ export const needsConnection = (action: string): string => `${action} needs a co
 
 /** A modal form that saves on the device. */
 export function FormSheet<Values extends FieldValues, Output>(
-  props: Shared<Values, Output> & { save: (values: Output) => Promise<Result<unknown>> },
+  props: Shared<Values, Output> & {
+    save: (values: Output) => Promise<Result<unknown>>;
+    /** Takes the place of `onClose` when the user leaves without saving. */
+    onLeave?: () => void;
+  },
 ) {
   const form = useDraftForm(props);
   const toast = useToast();
@@ -40,7 +44,7 @@ export function FormSheet<Values extends FieldValues, Output>(
     return outcome;
   }
   return (
-    <Sheet title={props.title} onClose={props.onClose}>
+    <Sheet title={props.title} onClose={props.onLeave ?? props.onClose}>
       <Page>
         {form.restoreOffer}
         {props.children(form)}

@@ -9,6 +9,8 @@ import type { PropsWithChildren } from 'react';
 
 interface Props extends PropsWithChildren {
   title: string;
+  /** The title is a message, and is never cut short. */
+  unclipped?: boolean;
   subtitle?: string;
   amount?: number | null;
   /** Stands where the amount would, for a quantity or a count. */
@@ -19,12 +21,13 @@ interface Props extends PropsWithChildren {
 }
 
 /** A list's card: name and date at left, amount over status at right. */
-export function ItemCard({ title, subtitle, amount, figure, status, children, ...card }: Props) {
+export function ItemCard(props: Props) {
+  const { title, unclipped, subtitle, amount, figure, status, children, ...card } = props;
   return (
     <Card {...card}>
       <Row wrap style={{ alignItems: 'flex-start' }}>
         <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 4 }}>
-          <Text size="strong" numberOfLines={2}>
+          <Text size="strong" numberOfLines={unclipped ? undefined : 2}>
             {title}
           </Text>
           {!!subtitle && <Hint>{subtitle}</Hint>}

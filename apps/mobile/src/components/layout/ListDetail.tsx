@@ -11,12 +11,25 @@ import { useBackKey } from './use-back-key';
 export interface Choice {
   chosen?: string;
   choose: (id?: string) => void;
+  /** The props that make a list's card open its record. */
+  opens: (id: string) => { selected: boolean; onPress: () => void };
 }
 
 /** The open record is the address's `id`, so that a link can lead to it and a reload keeps it. */
 export function useChoice(): Choice {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  return { chosen: id || undefined, choose: (next) => router.setParams({ id: next }) };
+  const choose = (next?: string): void => router.setParams({ id: next });
+  return {
+    chosen: id || undefined,
+    choose,
+    opens: (next) => ({ selected: next === id, onPress: () => choose(next) }),
+  };
+}
+
+/** The form for a new record is open while the address has `new`, so that Home can lead to it. */
+export function useCreating(): [boolean, (creating: boolean) => void] {
+  const params = useLocalSearchParams<{ new?: string }>();
+  return [!!params.new, (creating) => router.setParams({ new: creating ? 'yes' : undefined })];
 }
 
 interface Props {

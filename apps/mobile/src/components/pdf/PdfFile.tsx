@@ -7,9 +7,9 @@ import { useColours } from '@/theme';
 
 import { PDF_PROBLEMS, type PdfOutcome } from './outcome';
 import { PdfView } from './PdfView';
-import { Button } from '../Button';
 import { Spinner, Waiting } from '../feedback/Loaded';
 import { Notice } from '../feedback/Notice';
+import { ShareButton } from '../ShareButton';
 
 import type { documentsApi, payrollApi, payslipsApi } from '@companion/core';
 
@@ -19,16 +19,11 @@ export type PdfRoute =
 /** A PDF from the server, filling the space that it is given. Only sharing writes it to disk. */
 export function PdfFile({ route, id, title }: { route: PdfRoute; id: string; title: string }) {
   const read = useRead(route, { params: { id } });
-  const [problem, setProblem] = useState<string>();
   const [outcome, setOutcome] = useState<PdfOutcome>();
   const { sunken } = useColours();
   const bytes = read.value;
   if (!bytes) return <Waiting read={read} />;
-  const share = (): Promise<void> =>
-    shareFile({ name: `${title}.pdf`, type: 'application/pdf', bytes }).then(
-      () => setProblem(undefined),
-      () => setProblem('The PDF could not be shared. Try again.'),
-    );
+  const share = () => shareFile({ name: `${title}.pdf`, type: 'application/pdf', bytes });
   return (
     <View style={{ flex: 1, paddingTop: 8 }}>
       <View style={{ flex: 1, backgroundColor: sunken }}>
@@ -41,8 +36,7 @@ export function PdfFile({ route, id, title }: { route: PdfRoute; id: string; tit
       </View>
       <View style={{ gap: 8, paddingHorizontal: 16, paddingVertical: 8 }}>
         <Notice>{outcome && outcome !== 'opened' && PDF_PROBLEMS[outcome]}</Notice>
-        <Notice>{problem}</Notice>
-        <Button look="outlined" icon="share-outline" label="Share PDF" onPress={share} />
+        <ShareButton label="Share PDF" share={share} />
       </View>
     </View>
   );

@@ -1,4 +1,5 @@
 export const MOST_PAGES = 2000;
+export const MOST_ZOOM = 3;
 
 const ELSEWHERE = 'Share it to open it in another app.';
 

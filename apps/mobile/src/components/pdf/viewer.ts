@@ -7,7 +7,7 @@ import {
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-import { MOST_PAGES, type PdfViewProps } from './outcome';
+import { MOST_PAGES, MOST_ZOOM, type PdfViewProps } from './outcome';
 
 /** Decoders for scanned pages, and the two standard fonts that no system has, in base64. */
 declare const PDF_RESOURCES: Record<string, string | undefined>;
@@ -49,8 +49,8 @@ function shapeOf(page: PDFPageProxy): string {
 
 async function draw(page: PDFPageProxy, slot: HTMLElement): Promise<void> {
   const { width, height } = page.getViewport({ scale: 1 });
-  // Twice the screen's resolution leaves room to pinch and zoom.
-  const wanted = (slot.clientWidth * devicePixelRatio * 2) / width;
+  // Leaves room to pinch, and to zoom a browser's page to its largest.
+  const wanted = (slot.clientWidth * Math.max(devicePixelRatio * 2, MOST_ZOOM)) / width;
   const viewport = page.getViewport({
     scale: Math.min(wanted, Math.sqrt(MOST_PIXELS / (width * height))),
   });
@@ -78,7 +78,7 @@ function slotsFor({ numPages }: PDFDocumentProxy, shape: string): HTMLElement[] 
     slot.setAttribute('role', 'group');
     slot.setAttribute('aria-label', `Page ${index + 1} of ${numPages}`);
     // The least height bounds how many pages can be near the view at once.
-    slot.style.cssText = `position: relative; width: calc(100% - 16px); min-height: 160px; margin: 8px; aspect-ratio: ${shape}; background: white`;
+    slot.style.cssText = `position: relative; width: calc(100% * var(--zoom, 1) - 16px); min-height: 160px; margin: 8px; aspect-ratio: ${shape}; background: white`;
     return slot;
   });
 }
@@ -114,7 +114,8 @@ function drawNearby(
 
 /**
  * Fills a scrolling element with the PDF's pages, until the result is called. Only pictures are
- * made: the document's links, forms and scripts do nothing. It takes over `data`.
+ * made: the document's links, forms and scripts do nothing. It takes over `data`. The element's
+ * `--zoom` property enlarges the pages.
  */
 export function show(
   root: HTMLElement,
