@@ -5,7 +5,7 @@ import sharp from 'sharp';
 
 import { DENIED_CAMERA, fakeCamera } from '../harness/camera';
 import { test } from '../harness/demo-test';
-import { button, enter, openFromMore, press, see, type } from '../harness/steps';
+import { button, enter, openFromMore, openTab, press, see, type } from '../harness/steps';
 import { CODES, starting } from '../harness/stock-steps';
 
 const PDF = Buffer.from('%PDF-1.4\n1 0 obj <<>> endobj\ntrailer <<>>\n%%EOF\n');
@@ -50,6 +50,9 @@ test('a photo is shrunk, scanned, put in review and decided', async ({ demo }) =
   await see(page, 'Take a photo or choose a file first.');
   await attach(page, 'Choose a photo', 'bill.jpg', 'image/jpeg', bytes);
   await see(page, 'bill.jpg');
+  await press(page, 'Close');
+  await see(page, 'Discard this file?');
+  await press(page, 'Keep it');
   await type(page, 'Note', 'Milk & eggs');
   await press(page, 'Send for review');
 
@@ -102,7 +105,7 @@ test('a capture made offline uploads after a relaunch, and a discarded one never
   page = await demo.launch({ offline: true });
   await page.goto(demo.url);
   await press(page, 'Sync centre, 1 unsynced', starting('kept.pdf'));
-  await see(page, 'Not sent');
+  await see(page, /^Unsynced$/);
   await page.context().setOffline(false);
   await see(page, 'It is waiting for a reviewer');
   expect(await captures(demo)).toHaveLength(before.length + 1);
@@ -137,6 +140,13 @@ test('a denied camera leaves the pickers, and bad files are refused with the rea
   await expect(button(page, 'Sync centre, 0 unsynced')).toBeVisible();
   expect(await captures(demo)).toEqual(before);
   expect(await copiesOn(page)).toEqual(['deleted']);
+
+  await openTab(page, 'Home');
+  await press(page, 'Capture a bill');
+  await attach(page, 'Choose a file', 'wrong.pdf', 'application/pdf', PDF);
+  await see(page, 'wrong.pdf');
+  await press(page, 'Close', 'Discard file');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 
   // A failed upload keeps its file, and Retry sends it.
   await page.context().route('**/api/captures?id=*', (route) => route.fulfill({ status: 413 }));

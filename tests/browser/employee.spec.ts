@@ -59,6 +59,8 @@ test('acceptance 10: leave over the balance is refused, and no request is create
   await openTab(page, 'Leave');
   await expect(annual(page)).toContainText('3 days');
   await press(page, 'Request leave');
+  await type(page, 'First day', format(MONDAY, 'yyyy-MM-dd'));
+  await expect(page.getByLabel('Last day')).toHaveValue(format(MONDAY, 'yyyy-MM-dd'));
   await typeDates(page, 0, 4);
   await see(page, '5 working days');
   await press(page, 'Send request');
@@ -161,6 +163,30 @@ test('an employee asks, a manager decides, and the employee sees the results', a
   await expect(page.getByRole('button', { name: /approved.*Unread/i })).toHaveCount(0);
   await press(page, 'Mark all read');
   await expect(button(page, 'Notifications, 0 unread')).toBeVisible();
+
+  await openTab(page, 'Leave');
+  await press(page, 'Request leave');
+  await typeDates(page, 7, 7);
+  await press(page, 'Send request');
+  await expect(annual(page)).toContainText('1 pending');
+  await openTab(page, 'Profile');
+  await press(page, 'Request change');
+  await type(page, 'New value', '+254 700 000098');
+  await press(page, 'Send request');
+  await see(page, 'Pending');
+  await openFromMore(office, 'Approvals');
+  for (const request of [/^Leave.*Demo Employee/, /^Profile change.*Demo Employee/]) {
+    await press(office, request, 'Reject', 'Reject');
+    await see(office, 'Decided by');
+    await press(office, 'Back');
+  }
+  await followNotification(page, /leave.*rejected.*Unread/i);
+  await see(page, /^Rejected$/);
+  await press(page, 'Back');
+  await expect(annual(page)).toHaveText('Annual1 dayavailable');
+  await followNotification(page, /phone.*rejected.*Unread/i);
+  await see(page, '+254 700 000098Rejected');
+  await expect(page.getByText('+254 700 000099')).toHaveCount(2);
 });
 
 test('a question, a document and a task leave nothing on the device after sign-out', async ({
@@ -185,6 +211,12 @@ test('a question, a document and a task leave nothing on the device after sign-o
   await seePdfPage(page, 'Page 1 of 1', 'employed as shop assistant');
   await press(page, 'Back', /^Staff handbook/);
   await seePdfPage(page, 'Page 1 of 1', 'Staff handbook');
+  const width = async () => (await page.locator('canvas').boundingBox()).width;
+  const fitted = await width();
+  await press(page, 'Zoom in');
+  expect(await width()).toBeGreaterThan(fitted * 2);
+  await press(page, 'Zoom out');
+  expect(await width()).toBe(fitted);
 
   await openTab(page, 'Tasks');
   await press(page, /dairy shelf.*1 day overdue/, 'Mark done');

@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
-import { TABLET } from '../harness/browser';
+import { PASSWORD, TABLET } from '../harness/browser';
 import { fakeCamera } from '../harness/camera';
 import { test } from '../harness/demo-test';
+import { follow, goTo, send, signInToOffice } from '../harness/office';
 import { button, enter, openFromMore, openTab, press, scan, see, type } from '../harness/steps';
 import { BACK, chooseLocation, CODES, SHOP, starting } from '../harness/stock-steps';
 
@@ -173,6 +174,24 @@ test('each type of document is submitted, then posted or rejected, and moves sto
     eggs,
   ]);
   await expect(button(page, 'Sync centre, 0 unsynced')).toBeVisible();
+});
+
+test('a keeper who is limited to one location is not asked for it', async ({ demo }) => {
+  const page = await demo.launch();
+  await signInToOffice(page, demo.url, { email: 'owner@demo.test', password: PASSWORD });
+  await follow(page, 'Sunrise Mini-Market');
+  await goTo(page, 'People');
+  await follow(page, 'Demo Storekeeper');
+  await page.getByText('Limit to locations').click();
+  await send(page, 'Save', { [BACK]: true });
+
+  await enterPrepared(page, demo);
+  await openFromMore(page, 'Warehouse');
+  await press(page, 'New', 'Receiving');
+  await addLine(page, 'Matches', '4');
+  await press(page, 'Submit');
+  await see(page, 'Submitted by');
+  expect((await documents(demo))[0]).toMatchObject({ type: 'receiving', locationName: BACK });
 });
 
 test('a draft takes 1,000 lines, draws few of them, and refuses one more', async ({ demo }) => {

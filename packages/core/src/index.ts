@@ -13,6 +13,7 @@ export * from './api/shifts';
 export * from './api/warehouse';
 export * from './api/workplace';
 export * from './barcodes';
+export * from './capture-checks';
 export * from './decimal';
 export * from './files';
 export * from './invoicing/forms';

@@ -12,7 +12,7 @@ export type CaptureRow = Row<'captures'>;
 const clearedFile = ({ scanAfter, fileId }: CaptureRow): string | null =>
   scanAfter === null ? fileId : null;
 
-export function toCapture(row: CaptureRow): Capture {
+function toCapture(row: CaptureRow): Capture {
   const { fileId, fingerprint, scanAfter, scanClaims, uploadedBy, decidedBy, ...shown } = row;
   return {
     ...shown,

@@ -13,7 +13,7 @@ export interface RowProblem {
   cause: string;
 }
 
-export const describeProblem = ({ row, column, value, cause }: RowProblem): string =>
+const describeProblem = ({ row, column, value, cause }: RowProblem): string =>
   `Row ${row}, ${column} ${JSON.stringify(value)}: ${cause}`;
 
 /** What a person is shown before an import. With any problem, the import would save nothing. */

@@ -9,7 +9,7 @@ import {
 } from '@companion/core';
 import { describe, expect, test } from 'vitest';
 
-import { scanDue } from '../captures/scanner';
+import { claimNext, scan, scanDue } from '../captures/scanner';
 import { hireStaff } from '../demo/people';
 import { invoicing } from '../testing/invoicing';
 import { openOffice } from '../testing/office';
@@ -58,10 +58,13 @@ test('a capture shows which checks ran, gives its file only after them, and is r
   const { id } = await upload(office, await picture().png().toBuffer());
   const path = `/captures/${id}`;
   expect((await accountant.open(`${path}/file`)).status).toBe(409);
-  await scanDue(office.site);
+  expect((await accountant.open(path)).text).toContain('Status Uploaded');
+  const claim = await claimNext(office.site);
+  expect((await accountant.open(path)).text).toContain('Status Scanning');
+  await scan(office.site, claim);
 
   const page = await (await accountant.open('/captures')).follow('From Demo Storekeeper');
-  expect(page.text).toMatch(/type and size Passed Antivirus scan Not run Picture rebuilt Passed/);
+  expect(page.text).toMatch(/type and size Passed Virus scan Not run Image re-encoding Passed/);
   const file = await accountant.request(page.document.querySelector('img').getAttribute('src'));
   expect(file.headers.get('Content-Type')).toMatch(/^image\//);
 
@@ -69,13 +72,18 @@ test('a capture shows which checks ran, gives its file only after them, and is r
   expect((await page.press('Save review', { Decision: 'Reject' })).errors).toEqual([
     'Say why it is rejected.',
   ]);
-  await page.press('Save review', { Decision: 'Accept' });
+  expect((await page.press('Save review', { Decision: 'Accept' })).text).toContain('Enter a bill');
   expect((await rival.press('Save review', { Decision: 'Reject', Note: 'Blurred' })).status).toBe(
     409,
   );
   expect((await office.call(shop.warehouse, capturesApi.get, { params: { id } })).status).toBe(
     'accepted',
   );
+
+  const blurred = `/captures/${(await upload(office, PDF)).id}`;
+  await scanDue(office.site);
+  await accountant.submit(blurred, 'Save review', { Decision: 'Reject', Note: 'Blurred' });
+  expect((await accountant.open(blurred)).text).toMatch(/Status Rejected.*Note Blurred/);
 });
 
 test('bills and procurement requests reach the approvers, and a bill needs its amount', async () => {

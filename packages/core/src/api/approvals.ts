@@ -30,7 +30,7 @@ export const DECIDED_WITH: Record<ApprovalType, Permission> = {
 /** Any one of these opens the approvals list. */
 export const APPROVERS: Permission[] = Object.values(DECIDED_WITH);
 
-export const requestStatus = z.enum(['pending', 'approved', 'rejected', 'cancelled']);
+const requestStatus = z.enum(['pending', 'approved', 'rejected', 'cancelled']);
 export type RequestStatus = z.infer<typeof requestStatus>;
 
 /** Where a request stands, as its maker and its decider both see it. */

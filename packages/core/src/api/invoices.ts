@@ -7,8 +7,8 @@ import { invoiceDraft, invoiceDraftLine, paymentDetails } from '../invoicing/for
 const invoiceStatus = z.enum(['draft', 'issued', 'partially_paid', 'paid', 'void']);
 export type InvoiceStatus = z.infer<typeof invoiceStatus>;
 
-export const INVOICE_FILTERS = ['draft', 'issued', 'overdue', 'paid', 'void'] as const;
-export type InvoiceFilter = (typeof INVOICE_FILTERS)[number];
+const filter = z.enum(['draft', 'issued', 'overdue', 'paid', 'void']);
+export type InvoiceFilter = z.infer<typeof filter>;
 
 const invoiceLine = invoiceDraftLine.extend({
   description: z.string(),
@@ -97,7 +97,7 @@ export const invoicesApi = {
     method: 'get',
     path: '/invoices',
     summary: 'Invoices, newest first; overdue ones, longest overdue first',
-    query: searchQuery.extend({ status: z.enum(INVOICE_FILTERS).optional() }),
+    query: searchQuery.extend({ status: filter.optional() }),
     response: pageOf(listedInvoice),
     cacheable: true,
   }),

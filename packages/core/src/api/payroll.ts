@@ -16,7 +16,7 @@ const payLines = z.array(payLine).max(50, 'Use at most 50 lines.');
 
 const totals = { gross: amount, deducted: amount, net: amount };
 
-export const payRunStatus = z.enum(['draft', 'approved', 'paid']);
+const payRunStatus = z.enum(['draft', 'approved', 'paid']);
 
 const payRun = z.object({
   id,

@@ -29,8 +29,8 @@ export const TYPE_NAMES: Record<ApprovalType, string> = {
 };
 
 const WORDS = {
-  approve: { action: 'Approve', done: 'The request is approved.' },
-  reject: { action: 'Reject', done: 'The request is rejected.' },
+  approve: { action: 'Approve', done: 'Request approved.' },
+  reject: { action: 'Reject', done: 'Request rejected.' },
 };
 
 function Subject({ request }: { request: ApprovalDetail }) {

@@ -21,7 +21,7 @@ interface Props extends PropsWithChildren, Pick<ApprovalFilter, 'module'> {
 /** The requests that the user may decide. Its children sit under the title. */
 export function ApprovalQueue({ title, module, children }: Props) {
   const { timeZone } = useWorkspace().membership.tenant;
-  const { chosen, choose } = useChoice();
+  const { opens } = useChoice();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('pending');
   const status = filter === 'all' ? undefined : filter;
   const listing = useList(approvalsApi.list, { query: { status, module } });
@@ -44,8 +44,7 @@ export function ApprovalQueue({ title, module, children }: Props) {
               subtitle={request.summary}
               amount={request.amount}
               status={requestPill(request.status)}
-              selected={request.id === chosen}
-              onPress={() => choose(request.id)}
+              {...opens(request.id)}
             >
               <Hint>
                 {request.requestedByName} · {formatMoment(request.createdAt, timeZone)}

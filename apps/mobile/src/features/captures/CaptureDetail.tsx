@@ -1,12 +1,18 @@
-import { capturesApi, describeFailure, formatMoment, type Capture } from '@companion/core';
-import { useState } from 'react';
+import {
+  capturesApi,
+  checksOf,
+  describeFailure,
+  fail,
+  formatMoment,
+  type Capture,
+} from '@companion/core';
 
-import { Button } from '@/components/Button';
 import { Loaded, LoadedPage } from '@/components/feedback/Loaded';
 import { Notice, Pill, statusOf } from '@/components/feedback/Notice';
 import { needsConnection } from '@/components/form/FormSheet';
 import { Card, Fact } from '@/components/layout/Card';
 import { Group, GroupRow } from '@/components/layout/Group';
+import { ShareButton } from '@/components/ShareButton';
 import { useRead } from '@/providers/reads';
 import { useWorkspace } from '@/providers/workspace';
 import { shareFile } from '@/services/sharing';
@@ -16,11 +22,6 @@ import { Picture } from './Picture';
 import { useScanWatch } from './use-scan-watch';
 import { describeFile, FILE_TYPES, TONES } from './words';
 
-const CHECKS = [
-  ['file', 'File type and size'],
-  ['antivirus', 'Virus scan'],
-  ['image', 'Image re-encoding'],
-] as const;
 const OUTCOMES = { passed: 'good', failed: 'bad', not_run: 'quiet' } as const;
 
 function progressOf({ status, scanDelayed, decisionNote }: Capture): string {
@@ -30,53 +31,32 @@ function progressOf({ status, scanDelayed, decisionNote }: Capture): string {
   return decisionNote ?? '';
 }
 
-function Checks({ capture: { checks, type } }: { capture: Capture }) {
-  const relevant = CHECKS.filter(([name]) => name !== 'image' || type !== 'application/pdf');
-  return (
-    <Group title="Checks">
-      {relevant.map(([name, title]) => {
-        const ran = checks.find((check) => check.name === name);
-        return (
-          <GroupRow key={name} title={title}>
-            <Pill {...statusOf(ran ? (ran.passed ? 'passed' : 'failed') : 'not_run', OUTCOMES)} />
-          </GroupRow>
-        );
-      })}
-    </Group>
-  );
-}
+const Checks = ({ capture }: { capture: Capture }) => (
+  <Group title="Checks">
+    {checksOf(capture).map(({ title, outcome }) => (
+      <GroupRow key={title} title={title}>
+        <Pill {...statusOf(outcome, OUTCOMES)} />
+      </GroupRow>
+    ))}
+  </Group>
+);
 
 function StoredPicture({ capture: { id, type } }: { capture: Capture }) {
   const file = useRead(capturesApi.file, { params: { id } });
   return <Loaded read={file}>{(bytes) => <Picture type={type} bytes={bytes} />}</Loaded>;
 }
 
-function ShareButton({ capture: { id, type } }: { capture: Capture }) {
+function ShareFile({ capture: { id, type } }: { capture: Capture }) {
   const { api } = useWorkspace();
   const online = useOnline();
-  const [{ busy, problem }, setState] = useState<{ busy?: boolean; problem?: string }>({});
-  async function share(): Promise<void> {
-    setState({ busy: true });
+  async function share() {
     const file = await api.attempt(capturesApi.file, { params: { id } });
-    if (!file.ok) return setState({ problem: describeFailure(file.problem) });
+    if (!file.ok) return fail(describeFailure(file.problem));
     const name = `capture-${id.slice(-8)}.${FILE_TYPES[type].extension}`;
-    return shareFile({ name, type, bytes: file.value }).then(
-      () => setState({}),
-      () => setState({ problem: 'The file could not be shared. Try again.' }),
-    );
+    return shareFile({ name, type, bytes: file.value });
   }
   return (
-    <>
-      <Button
-        look="outlined"
-        icon="share-outline"
-        label="Share the file"
-        busy={busy}
-        reason={!online && needsConnection('This')}
-        onPress={share}
-      />
-      <Notice>{problem}</Notice>
-    </>
+    <ShareButton label="Share the file" reason={!online && needsConnection('This')} share={share} />
   );
 }
 
@@ -103,7 +83,7 @@ export function CaptureDetail({ id }: { id: string }) {
             <Fact label="Sent">{formatMoment(capture.createdAt, timeZone)}</Fact>
             <Fact label="Reviewed by">{capture.decidedByName}</Fact>
           </Card>
-          {!!capture.filePath && <ShareButton capture={capture} />}
+          {!!capture.filePath && <ShareFile capture={capture} />}
           <Checks capture={capture} />
         </>
       )}

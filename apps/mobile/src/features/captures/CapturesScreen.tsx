@@ -1,11 +1,10 @@
 import { capturesApi, formatMoment } from '@companion/core';
-import { useState } from 'react';
 
 import { Button } from '@/components/Button';
-import { Notice, statusOf } from '@/components/feedback/Notice';
+import { Notice, statusOf, uploadStatus } from '@/components/feedback/Notice';
 import { ItemCard } from '@/components/layout/ItemCard';
 import { List } from '@/components/layout/List';
-import { ListDetail, useChoice } from '@/components/layout/ListDetail';
+import { ListDetail, useChoice, useCreating } from '@/components/layout/ListDetail';
 import { useList } from '@/providers/reads';
 import { useCan, useWork, useWorkspace } from '@/providers/workspace';
 
@@ -13,24 +12,22 @@ import { CaptureDetail } from './CaptureDetail';
 import { NewCapture } from './NewCapture';
 import { UnsentCapture } from './UnsentCapture';
 import { useScanWatch } from './use-scan-watch';
-import { CAPTURE_WORK, FILE_TYPES, TONES, unsentStatus } from './words';
+import { CAPTURE_WORK, FILE_TYPES, TONES } from './words';
 
 export function CapturesScreen() {
   const { timeZone } = useWorkspace().membership.tenant;
-  const { chosen, choose } = useChoice();
-  const [capturing, setCapturing] = useState(false);
+  const { opens } = useChoice();
+  const [capturing, setCapturing] = useCreating();
+  const mayCapture = useCan('capture.create');
   const unsent = useWork(CAPTURE_WORK);
   const listing = useList(capturesApi.list, {});
   useScanWatch(listing.value, listing.refresh);
-  const opens = (id: string) => ({ selected: id === chosen, onPress: () => choose(id) });
 
   const list = (
     <List
       title="Captures"
       aside={
-        useCan('capture.create') && (
-          <Button compact icon="add" label="New" onPress={() => setCapturing(true)} />
-        )
+        mayCapture && <Button compact icon="add" label="New" onPress={() => setCapturing(true)} />
       }
       listing={listing}
       empty={{ icon: 'camera-outline', message: 'No captures yet – photograph a bill or receipt.' }}
@@ -39,7 +36,7 @@ export function CapturesScreen() {
           key={work.id}
           title={work.title}
           subtitle="On this device only"
-          status={unsentStatus(work)}
+          status={uploadStatus(work)}
           {...opens(work.id)}
         >
           <Notice>{work.lastError}</Notice>
@@ -65,7 +62,7 @@ export function CapturesScreen() {
           return work ? <UnsentCapture unsent={work} /> : <CaptureDetail id={id} />;
         }}
       />
-      {capturing && <NewCapture onClose={() => setCapturing(false)} />}
+      {mayCapture && capturing && <NewCapture onClose={() => setCapturing(false)} />}
     </>
   );
 }

@@ -9,7 +9,8 @@ import {
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { IconButton } from '@/components/Button';
+import { Button, IconButton } from '@/components/Button';
+import { Dialog } from '@/components/feedback/Dialog';
 import { Field } from '@/components/form/Field';
 import { FormSheet } from '@/components/form/FormSheet';
 import { Group, GroupRow } from '@/components/layout/Group';
@@ -30,6 +31,7 @@ export function NewCapture({ onClose }: { onClose: () => void }) {
   const { work } = useWorkspace().till;
   const { choose } = useChoice();
   const [file, setFile] = useState<PickedFile>();
+  const [leaving, setLeaving] = useState(false);
 
   async function save({ note }: z.output<typeof form>): Promise<Result<unknown>> {
     if (!file) return fail('Take a photo or choose a file first.');
@@ -57,11 +59,12 @@ export function NewCapture({ onClose }: { onClose: () => void }) {
       name="capture"
       title="New capture"
       action="Send for review"
-      done="Capture saved"
+      done="Capture saved."
       schema={form}
       defaults={{ note: '' }}
       save={save}
       onClose={onClose}
+      onLeave={file && (() => setLeaving(true))}
     >
       {({ control }) => (
         <>
@@ -81,6 +84,16 @@ export function NewCapture({ onClose }: { onClose: () => void }) {
           )}
           <Field control={control} name="note" label="Note (optional)" multiline />
           <Hint>Only you and the reviewers see it. Nothing is posted to the accounts.</Hint>
+          {leaving && (
+            <Dialog
+              title="Discard this file?"
+              message="It has not been sent, and is not kept."
+              cancelLabel="Keep it"
+              onCancel={() => setLeaving(false)}
+            >
+              <Button look="danger" label="Discard file" onPress={onClose} />
+            </Dialog>
+          )}
         </>
       )}
     </FormSheet>

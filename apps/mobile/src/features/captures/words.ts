@@ -1,7 +1,5 @@
-import type { Status } from '@/components/feedback/Notice';
 import type { Tone } from '@/theme';
 import type { Capture } from '@companion/core';
-import type { WorkRecord } from '@companion/till';
 
 export const CAPTURE_WORK = 'capture';
 
@@ -19,9 +17,6 @@ export const FILE_TYPES = {
   'image/png': { name: 'Image', extension: 'png' },
   'image/webp': { name: 'Image', extension: 'webp' },
 } satisfies Record<Capture['type'], { name: string; extension: string }>;
-
-export const unsentStatus = ({ upload }: WorkRecord): Status =>
-  upload === 'failed' ? { tone: 'bad', label: 'Failed' } : { tone: 'waiting', label: 'Not sent' };
 
 export function describeFile(type: Capture['type'], size: number): string {
   const kB = Math.ceil(size / 1024);

@@ -29,7 +29,7 @@ function DocumentPage({ id }: { id: string }) {
 
 export function DocumentsScreen() {
   const { timeZone } = useWorkspace().membership.tenant;
-  const { chosen, choose } = useChoice();
+  const { opens } = useChoice();
   const listing = useList(documentsApi.list, { query: {} });
   return (
     <ListDetail
@@ -52,8 +52,7 @@ export function DocumentsScreen() {
                   ? { tone: 'action', label: 'Personal' }
                   : { tone: 'quiet', label: 'All staff' }
               }
-              selected={id === chosen}
-              onPress={() => choose(id)}
+              {...opens(id)}
             />
           )}
         />

@@ -21,11 +21,11 @@ import { useFigures } from './use-figures';
 const RECENT = 3;
 
 /** The first two that a membership may use are offered. */
-const ACTIONS: { label: string; needs: Permission; to: ScreenName; params?: { new: string } }[] = [
-  { label: 'New invoice', needs: 'invoice.draft', to: 'sales', params: { new: 'draft' } },
+const ACTIONS: { label: string; needs: Permission; to: ScreenName; creates?: true }[] = [
+  { label: 'New invoice', needs: 'invoice.draft', to: 'sales', creates: true },
   { label: 'Open the till', needs: 'pos.sell', to: 'pos' },
   { label: 'Find stock', needs: 'stock.view', to: 'stock' },
-  { label: 'Capture a bill', needs: 'capture.create', to: 'captures' },
+  { label: 'Capture a bill', needs: 'capture.create', to: 'captures', creates: true },
 ];
 
 function Greeting() {
@@ -46,13 +46,13 @@ function Actions() {
   const offered = ACTIONS.filter(({ needs }) => can(membership, needs)).slice(0, 2);
   return (
     <Row wrap style={{ gap: 12 }}>
-      {offered.map(({ label, to, params }, place) => (
+      {offered.map(({ label, to, creates }, place) => (
         <Button
           key={label}
           grow
           look={place === 0 ? 'filled' : 'outlined'}
           label={label}
-          onPress={() => open(to, params)}
+          onPress={() => open(to, creates && { new: 'yes' })}
         />
       ))}
     </Row>

@@ -34,7 +34,7 @@ function EmployeePage({ id }: { id: string }) {
 }
 
 export function Employees({ title, children }: PropsWithChildren<{ title: string }>) {
-  const { chosen, choose } = useChoice();
+  const { opens } = useChoice();
   const [q, setQ] = useState('');
   const listing = useList(employeesApi.list, { query: { q } });
   const message = q ? 'No employee matches.' : 'No employees yet – add them on the website.';
@@ -51,8 +51,7 @@ export function Employees({ title, children }: PropsWithChildren<{ title: string
             <ItemCard
               title={name}
               subtitle={[position, staffNumber].filter(Boolean).join(' · ')}
-              selected={id === chosen}
-              onPress={() => choose(id)}
+              {...opens(id)}
             />
           )}
         >

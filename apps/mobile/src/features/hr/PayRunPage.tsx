@@ -32,7 +32,7 @@ function NextStep({ run: { id, period, status, payslipCount } }: { run: PayRun }
           title: `Approve ${period}?`,
           message: `Its ${plural(payslipCount, 'payslip')} will be shown to staff, and can no longer be changed.`,
         }}
-        done="The pay run is approved."
+        done="Pay run approved."
       />
     );
   }
@@ -44,7 +44,7 @@ function NextStep({ run: { id, period, status, payslipCount } }: { run: PayRun }
         route={payrollApi.markPaid}
         input={{ params: { id } }}
         confirm={{ title: `Mark ${period} paid?`, message: NO_MONEY_MOVES }}
-        done="The pay run is marked paid."
+        done="Pay run marked paid."
       />
       <Hint>{NO_MONEY_MOVES}</Hint>
     </>

@@ -11,7 +11,7 @@ import { PayRunPage } from './PayRunPage';
 import type { PropsWithChildren } from 'react';
 
 export function PayRuns({ title, children }: PropsWithChildren<{ title: string }>) {
-  const { chosen, choose } = useChoice();
+  const { opens } = useChoice();
   const listing = useList(payrollApi.runs, { query: {} });
   return (
     <ListDetail
@@ -28,8 +28,7 @@ export function PayRuns({ title, children }: PropsWithChildren<{ title: string }
               subtitle={plural(payslipCount, 'payslip')}
               amount={net}
               status={payPill(status)}
-              selected={id === chosen}
-              onPress={() => choose(id)}
+              {...opens(id)}
             />
           )}
         >

@@ -4,13 +4,13 @@ import { useFormState, type Control } from 'react-hook-form';
 import { Notice } from '@/components/feedback/Notice';
 import { DateField, Field } from '@/components/form/Field';
 import { FormSheet } from '@/components/form/FormSheet';
+import { useToday } from '@/providers/workspace';
 import { useOnline } from '@/stores/connection';
 
 import { CustomerField } from './CustomerField';
 import { blankDraft, draftForm, type Draft } from './draft';
 import { LinesField } from './LinesField';
 import { useSaveDraft } from './queue';
-import { useToday } from './use-today';
 
 import type { Result } from '@companion/core';
 

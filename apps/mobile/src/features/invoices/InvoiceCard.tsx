@@ -8,8 +8,7 @@ import {
 
 import { AmountLine } from '@/components/Amount';
 import { ItemCard } from '@/components/layout/ItemCard';
-
-import { useToday } from './use-today';
+import { useToday } from '@/providers/workspace';
 
 import type { Status } from '@/components/feedback/Notice';
 import type { Tone } from '@/theme';

@@ -6,7 +6,7 @@ import { Pill } from '@/components/feedback/Notice';
 import { RequestButton } from '@/components/form/RequestButton';
 import { useChoice } from '@/components/layout/ListDetail';
 import { useRead } from '@/providers/reads';
-import { useCan } from '@/providers/workspace';
+import { useCan, useToday } from '@/providers/workspace';
 
 import { Document } from './Document';
 import { draftFrom, type Draft } from './draft';
@@ -15,7 +15,6 @@ import { Payments, Undone } from './Payments';
 import { PdfButton } from './PdfButton';
 import { ReasonButton } from './ReasonButton';
 import { RecordPayment } from './RecordPayment';
-import { useToday } from './use-today';
 
 interface Editing {
   onEdit: (draft: Draft) => void;
@@ -71,11 +70,9 @@ function DraftActions({ invoice, onEdit }: Editing & { invoice: Invoice }) {
 
 function IssuedActions({ invoice }: { invoice: Invoice }) {
   const { id, status, payments } = invoice;
-  const mayRecord = useCan('payment.record');
   const mayVoid = useCan('invoice.issue');
   return (
     <>
-      {mayRecord && <RecordPayment invoice={invoice} />}
       <PdfButton invoice={invoice} />
       {mayVoid && status !== 'void' && (
         <ReasonButton
@@ -97,6 +94,7 @@ function IssuedActions({ invoice }: { invoice: Invoice }) {
 export function InvoiceDetail({ id, onEdit }: Editing & { id: string }) {
   const read = useRead(invoicesApi.get, { params: { id } });
   const today = useToday();
+  const mayRecord = useCan('payment.record');
   return (
     <LoadedPage
       read={read}
@@ -107,6 +105,7 @@ export function InvoiceDetail({ id, onEdit }: Editing & { id: string }) {
       {(invoice) => (
         <>
           {invoice.voided && <Undone verb="Voided" undoing={invoice.voided} />}
+          {mayRecord && <RecordPayment invoice={invoice} />}
           <Document invoice={invoice} />
           {invoice.status === 'draft' ? (
             <DraftActions invoice={invoice} onEdit={onEdit} />

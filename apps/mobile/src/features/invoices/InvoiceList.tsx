@@ -28,7 +28,7 @@ export function InvoiceList({ queued, onNew }: { queued: Queued[]; onNew?: () =>
   const { show } = useLocalSearchParams<{ show?: string }>();
   const filter = FILTERS.find((name) => name === show) ?? 'all';
   const [q, setQuery] = useState('');
-  const { chosen, choose } = useChoice();
+  const { opens } = useChoice();
   const status = filter === 'all' ? undefined : filter;
   const listing = useList(invoicesApi.list, { query: { status, q } });
 
@@ -37,15 +37,14 @@ export function InvoiceList({ queued, onNew }: { queued: Queued[]; onNew?: () =>
     searchWords(q).every((word) => fold(invoice.customerName).includes(word)),
   );
   const replaced = new Set(local.map(({ draft }) => draft.id));
-  const choice = (id: string) => ({ selected: id === chosen, onPress: () => choose(id) });
   return (
     <List
       title="Invoices"
       aside={onNew && <Button compact icon="add" label="New invoice" onPress={onNew} />}
       listing={{ ...listing, value: listing.value?.filter(({ id }) => !replaced.has(id)) }}
-      item={(invoice) => <InvoiceCard invoice={invoice} {...choice(invoice.id)} />}
+      item={(invoice) => <InvoiceCard invoice={invoice} {...opens(invoice.id)} />}
       local={local.map(({ invoice, status: upload }) => (
-        <InvoiceCard key={invoice.id} invoice={invoice} status={upload} {...choice(invoice.id)} />
+        <InvoiceCard key={invoice.id} invoice={invoice} status={upload} {...opens(invoice.id)} />
       ))}
       empty={{
         icon: 'document-text-outline',

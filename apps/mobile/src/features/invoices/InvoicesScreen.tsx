@@ -1,7 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { ListDetail, useChoice } from '@/components/layout/ListDetail';
+import { ListDetail, useChoice, useCreating } from '@/components/layout/ListDetail';
 import { useCan } from '@/providers/workspace';
 
 import { Editor } from './Editor';
@@ -14,7 +13,7 @@ import type { Draft } from './draft';
 
 /** The editor lives here, so that an upload which finishes beneath it does not close it. */
 export function InvoicesScreen() {
-  const { new: creating } = useLocalSearchParams<{ new?: string }>();
+  const [creating, setCreating] = useCreating();
   const [editing, setEditing] = useState<Draft>();
   const { choose } = useChoice();
   const queued = useQueued();
@@ -33,16 +32,11 @@ export function InvoicesScreen() {
       <ListDetail
         hint="Choose an invoice."
         list={
-          <InvoiceList
-            queued={queued}
-            onNew={mayDraft ? () => router.setParams({ new: 'draft' }) : undefined}
-          />
+          <InvoiceList queued={queued} onNew={mayDraft ? () => setCreating(true) : undefined} />
         }
         detail={detail}
       />
-      {mayDraft && !!creating && (
-        <Editor onSaved={choose} onClose={() => router.setParams({ new: undefined })} />
-      )}
+      {mayDraft && creating && <Editor onSaved={choose} onClose={() => setCreating(false)} />}
       {editing && <Editor draft={editing} onSaved={choose} onClose={() => setEditing(undefined)} />}
     </>
   );

@@ -28,13 +28,15 @@ function Line({ line: { description, qty, unitPrice, taxRate }, net, onPress }: 
   const money = useMoney();
   const contents = (
     <View style={{ flex: 1, gap: 2 }}>
-      <Row style={{ alignItems: 'baseline' }}>
-        <Text size="small" style={{ fontWeight: '600' }}>
-          {description}
-        </Text>
-        <Amount size="small" value={net ?? lineAmount(qty, unitPrice)} />
+      <Text size="small" style={{ fontWeight: '600' }}>
+        {description}
+      </Text>
+      <Row wrap style={{ rowGap: 2 }}>
+        <Hint>{`${qty} × ${money(unitPrice)} · ${rateToPercent(taxRate)}% tax`}</Hint>
+        <View style={{ marginLeft: 'auto' }}>
+          <Amount size="small" value={net ?? lineAmount(qty, unitPrice)} />
+        </View>
       </Row>
-      <Hint>{`${qty} × ${money(unitPrice)} · ${rateToPercent(taxRate)}% tax`}</Hint>
     </View>
   );
   if (!onPress) return <Row style={{ paddingVertical: 2 }}>{contents}</Row>;

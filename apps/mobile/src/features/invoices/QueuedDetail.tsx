@@ -1,8 +1,5 @@
-import { describeRefusal } from '@companion/core';
-import { useState } from 'react';
-
 import { Button } from '@/components/Button';
-import { Dialog } from '@/components/feedback/Dialog';
+import { DiscardButton } from '@/components/DiscardButton';
 import { Notice, Pill } from '@/components/feedback/Notice';
 import { useChoice } from '@/components/layout/ListDetail';
 import { Page } from '@/components/layout/Page';
@@ -18,28 +15,12 @@ import type { Queued } from './queue';
 function Discard({ draft: { id, revision } }: { draft: Draft }) {
   const { till } = useWorkspace();
   const { choose } = useChoice();
-  const [state, setState] = useState<'ready' | 'asking' | 'failed'>('ready');
   const label = revision ? 'Discard my changes' : 'Discard draft';
-
-  async function discard(): Promise<void> {
-    if (!(await till.work.drop(id))) setState('failed');
-    else if (!revision) choose(undefined);
+  function discard(): Promise<boolean> {
+    if (!revision) choose(undefined);
+    return till.work.drop(id);
   }
-  return (
-    <>
-      <Button look="danger" label={label} onPress={() => setState('asking')} />
-      <Notice>{state === 'failed' && describeRefusal({ code: 'storage' })}</Notice>
-      {state === 'asking' && (
-        <Dialog
-          title={`${label}?`}
-          message="What has not been uploaded is only on this device, and cannot be brought back."
-          onCancel={() => setState('ready')}
-        >
-          <Button look="danger" label="Discard" onPress={discard} />
-        </Dialog>
-      )}
-    </>
-  );
+  return <DiscardButton label={label} title={`${label}?`} action="Discard" discard={discard} />;
 }
 
 export function QueuedDetail({ queued, onEdit }: { queued: Queued; onEdit(draft: Draft): void }) {

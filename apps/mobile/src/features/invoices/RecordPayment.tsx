@@ -16,9 +16,7 @@ import { AmountField, ChoiceField, DateField, Field } from '@/components/form/Fi
 import { RequestSheet } from '@/components/form/FormSheet';
 import { amountText } from '@/components/form/typed';
 import { Card } from '@/components/layout/Card';
-import { useWorkspace } from '@/providers/workspace';
-
-import { useToday } from './use-today';
+import { useToday, useWorkspace } from '@/providers/workspace';
 
 function paymentForm(balance: number, money: Currency) {
   const rules = paymentWithin(balance);

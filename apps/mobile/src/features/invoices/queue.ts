@@ -8,12 +8,11 @@ import {
   type Result,
 } from '@companion/core';
 
+import { uploadStatus, type Status } from '@/components/feedback/Notice';
 import { forgetRead } from '@/providers/reads';
 import { useWork, useWorkspace } from '@/providers/workspace';
 
 import { contentsOf, draftValues, previewOf, type Draft } from './draft';
-
-import type { Status } from '@/components/feedback/Notice';
 
 const TYPE = 'invoice';
 
@@ -28,13 +27,12 @@ export interface Queued {
 
 export function useQueued(): Queued[] {
   const tenantId = useWorkspace().membership.tenant.id;
-  return useWork(TYPE).flatMap(({ values, createdAt, upload, lastError }): Queued[] => {
-    const draft = draftValues.safeParse(values).data;
+  return useWork(TYPE).flatMap((work): Queued[] => {
+    const draft = draftValues.safeParse(work.values).data;
     if (!draft) return [];
-    const invoice = previewOf(draft, { tenantId, updatedAt: createdAt });
-    return upload === 'failed'
-      ? [{ draft, invoice, status: { tone: 'bad', label: 'Upload failed' }, problem: lastError }]
-      : [{ draft, invoice, status: { tone: 'waiting', label: 'Unsynced' } }];
+    const invoice = previewOf(draft, { tenantId, updatedAt: work.createdAt });
+    const problem = work.upload === 'failed' ? work.lastError : undefined;
+    return [{ draft, invoice, status: uploadStatus(work), problem }];
   });
 }
 

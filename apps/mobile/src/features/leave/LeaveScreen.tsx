@@ -60,7 +60,7 @@ function LeavePage({ id }: { id: string }) {
 }
 
 export function LeaveScreen() {
-  const { chosen, choose } = useChoice();
+  const { opens } = useChoice();
   const [asking, setAsking] = useState(false);
   const read = useRead(leaveApi.balances, {});
   const requests = useList(leaveApi.requests, { query: {} });
@@ -87,8 +87,7 @@ export function LeaveScreen() {
                 subtitle={datesOf(request)}
                 figure={formatDays(request.days)}
                 status={requestPill(request.status)}
-                selected={request.id === chosen}
-                onPress={() => choose(request.id)}
+                {...opens(request.id)}
               />
             )}
           >

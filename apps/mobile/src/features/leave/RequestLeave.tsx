@@ -1,5 +1,4 @@
 import {
-  businessDay,
   checkLeave,
   countWorkingDays,
   formatDays,
@@ -10,13 +9,13 @@ import {
   type LeaveDetails,
   type LeaveRequest,
 } from '@companion/core';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { Notice } from '@/components/feedback/Notice';
 import { ChoiceField, DateField, Field } from '@/components/form/Field';
 import { RequestSheet } from '@/components/form/FormSheet';
-import { useWorkspace } from '@/providers/workspace';
+import { useToday, useWorkspace } from '@/providers/workspace';
 
 import type { DraftForm } from '@/components/form/use-draft-form';
 import type { z } from 'zod';
@@ -29,10 +28,14 @@ interface FieldsProps {
   balances: LeaveBalance[];
 }
 
-function Fields({ form: { control, trigger }, balances }: FieldsProps) {
+function Fields({ form: { control, trigger, getValues, setValue }, balances }: FieldsProps) {
   const { workingDays } = useWorkspace().membership.tenant;
   const [type, start, end] = useWatch({ control, name: ['type', 'start', 'end'] });
   const { isSubmitted } = useFormState({ control });
+  // Otherwise the last day's picker would open before the first day.
+  useEffect(() => {
+    if (start > getValues('end')) setValue('end', start, { shouldDirty: true });
+  }, [start, getValues, setValue]);
   // The three are judged together, so a change to one can mend the error beside another.
   useEffect(() => {
     if (isSubmitted) void trigger();
@@ -65,9 +68,8 @@ interface Props {
 }
 
 export function RequestLeave({ balances, requests, onClose }: Props) {
-  const { membership, till } = useWorkspace();
-  const { workingDays, timeZone } = membership.tenant;
-  const [today] = useState(() => businessDay(till.now(), timeZone));
+  const { workingDays } = useWorkspace().membership.tenant;
+  const today = useToday();
   const booked = requests.filter(({ status }) => status === 'pending' || status === 'approved');
   const schema = leaveDetails.transform((request, context) => {
     const available = availableOf(balances, request.type);

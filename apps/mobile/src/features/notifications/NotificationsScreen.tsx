@@ -39,6 +39,7 @@ export function NotificationsScreen() {
       }}
       item={(notification) => (
         <ItemCard
+          unclipped
           title={notification.title}
           subtitle={formatMoment(notification.createdAt, timeZone)}
           status={notification.readAt ? undefined : { tone: 'action', label: 'Unread' }}

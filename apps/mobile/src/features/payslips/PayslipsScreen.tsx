@@ -73,7 +73,7 @@ function PayslipPage({ id }: { id: string }) {
 }
 
 export function PayslipsScreen() {
-  const { chosen, choose } = useChoice();
+  const { opens } = useChoice();
   const listing = useList(payslipsApi.list, { query: {} });
   return (
     <ListDetail
@@ -93,8 +93,7 @@ export function PayslipsScreen() {
               subtitle="Net pay"
               amount={net}
               status={payPill(status)}
-              selected={id === chosen}
-              onPress={() => choose(id)}
+              {...opens(id)}
             />
           )}
         />

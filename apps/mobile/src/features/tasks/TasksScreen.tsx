@@ -1,4 +1,4 @@
-import { businessDay, formatDay, formatMoment, plural, tasksApi, type Task } from '@companion/core';
+import { formatDay, formatMoment, plural, tasksApi, type Task } from '@companion/core';
 import { differenceInCalendarDays, parseISO } from 'date-fns';
 
 import { LoadedPage } from '@/components/feedback/Loaded';
@@ -10,7 +10,7 @@ import { List } from '@/components/layout/List';
 import { ListDetail, useChoice } from '@/components/layout/ListDetail';
 import { Text } from '@/components/Text';
 import { useList, useRead } from '@/providers/reads';
-import { useTill, useWorkspace } from '@/providers/workspace';
+import { useToday, useWorkspace } from '@/providers/workspace';
 
 function standing({ status, dueDate }: Task, today: string): Status {
   if (status === 'done') return { tone: 'good', label: 'Done' };
@@ -20,7 +20,8 @@ function standing({ status, dueDate }: Task, today: string): Status {
   return { tone: 'bad', label: `${plural(late, 'day')} overdue` };
 }
 
-function TaskPage({ id, today }: { id: string; today: string }) {
+function TaskPage({ id }: { id: string }) {
+  const today = useToday();
   const { timeZone } = useWorkspace().membership.tenant;
   return (
     <LoadedPage
@@ -50,14 +51,13 @@ function TaskPage({ id, today }: { id: string; today: string }) {
 }
 
 export function TasksScreen() {
-  const { timeZone } = useWorkspace().membership.tenant;
-  const today = useTill((till) => businessDay(till.now(), timeZone));
-  const { chosen, choose } = useChoice();
+  const today = useToday();
+  const { opens } = useChoice();
   const listing = useList(tasksApi.list, { query: {} });
   return (
     <ListDetail
       hint="Choose a task to mark it done."
-      detail={(id) => <TaskPage id={id} today={today} />}
+      detail={(id) => <TaskPage id={id} />}
       list={
         <List
           title="Tasks"
@@ -71,8 +71,7 @@ export function TasksScreen() {
               title={task.title}
               subtitle={task.dueDate ? `Due ${formatDay(task.dueDate)}` : 'No due date'}
               status={standing(task, today)}
-              selected={task.id === chosen}
-              onPress={() => choose(task.id)}
+              {...opens(task.id)}
             />
           )}
         />

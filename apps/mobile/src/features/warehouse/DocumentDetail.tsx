@@ -41,7 +41,7 @@ function Decision({ doc: { id, status } }: { doc: WarehouseDoc }) {
           title: 'Post this document?',
           message: 'Stock changes, and it cannot be undone.',
         }}
-        done="Posted"
+        done="Document posted."
       />
       <Button
         look="danger"
@@ -54,7 +54,7 @@ function Decision({ doc: { id, status } }: { doc: WarehouseDoc }) {
           name={`reject-${id}`}
           title="Reject this document"
           action="Reject"
-          done="Rejected"
+          done="Document rejected."
           schema={warehouseRejection}
           defaults={{ comment: '' }}
           route={warehouseApi.reject}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Dialog } from '@/components/feedback/Dialog';
+import { DiscardButton } from '@/components/DiscardButton';
 import { Notice } from '@/components/feedback/Notice';
 import { useToast } from '@/components/feedback/Toasts';
 import { needsConnection } from '@/components/form/FormSheet';
@@ -31,7 +31,6 @@ export function DraftEditor({ stored }: { stored: Draft }) {
   const [checked, setChecked] = useState(false);
   const [only, setOnly] = useState<Set<string>>();
   const [refusal, setRefusal] = useState<string>();
-  const [discarding, setDiscarding] = useState(false);
   const verdict = checked ? toSubmission(editing.draft) : undefined;
   const faults = verdict && !verdict.ok ? verdict.problem : undefined;
   // What may have reached the server cannot be edited: its id would be refused from then on.
@@ -39,7 +38,7 @@ export function DraftEditor({ stored }: { stored: Draft }) {
 
   async function conclude(outcome?: Result<unknown>): Promise<void> {
     if (!outcome?.ok) return setRefusal(outcome?.problem);
-    toast('Submitted');
+    toast('Document submitted.');
     await editing.drop();
   }
   async function submit(): Promise<void> {
@@ -50,9 +49,9 @@ export function DraftEditor({ stored }: { stored: Draft }) {
     setOnly(body.ok || body.problem.lineIds.size === 0 ? undefined : body.problem.lineIds);
     if (body.ok) await conclude(await write.send({ body: body.value }));
   }
-  async function discard(): Promise<void> {
+  function discard(): Promise<boolean> {
     choose(undefined);
-    toast((await editing.drop()) ? 'Draft discarded' : 'The draft could not be discarded');
+    return editing.drop();
   }
 
   return (
@@ -85,11 +84,11 @@ export function DraftEditor({ stored }: { stored: Draft }) {
           {!online && ` ${needsConnection('Submitting')}`}
         </Text>
         <Row style={{ gap: 8 }}>
-          <Button
-            look="danger"
-            label="Discard"
+          <DiscardButton
+            title="Discard this draft?"
+            action="Discard draft"
             disabled={frozen}
-            onPress={() => setDiscarding(true)}
+            discard={discard}
           />
           <Button
             grow
@@ -100,15 +99,6 @@ export function DraftEditor({ stored }: { stored: Draft }) {
           />
         </Row>
       </View>
-      {discarding && (
-        <Dialog
-          title="Discard this draft?"
-          message="It exists only on this device, and cannot be brought back."
-          onCancel={() => setDiscarding(false)}
-        >
-          <Button look="danger" label="Discard draft" onPress={discard} />
-        </Dialog>
-      )}
     </View>
   );
 }

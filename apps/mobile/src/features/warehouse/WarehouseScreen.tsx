@@ -1,16 +1,8 @@
-import {
-  formatMoment,
-  plural,
-  WAREHOUSE_DOC_TYPES,
-  warehouseApi,
-  type WarehouseDocSummary,
-  type WarehouseDocType,
-} from '@companion/core';
+import { formatMoment, plural, warehouseApi, type WarehouseDocSummary } from '@companion/core';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
-import { Dialog } from '@/components/feedback/Dialog';
-import { Notice, statusOf } from '@/components/feedback/Notice';
+import { statusOf } from '@/components/feedback/Notice';
 import { ItemCard } from '@/components/layout/ItemCard';
 import { List } from '@/components/layout/List';
 import { ListDetail, useChoice } from '@/components/layout/ListDetail';
@@ -18,43 +10,21 @@ import { Segments } from '@/components/Segments';
 import { Hint } from '@/components/Text';
 import { useList } from '@/providers/reads';
 import { useCan, useWork, useWorkspace } from '@/providers/workspace';
-import { newId } from '@/services/ids';
 
 import { DocumentDetail } from './DocumentDetail';
 import { storedDraft, type Draft } from './draft';
 import { DraftEditor } from './DraftEditor';
-import { DRAFT_WORK, keepDraft } from './use-draft';
+import { NewDraft } from './NewDraft';
+import { DRAFT_WORK } from './use-draft';
 import { titleOf, TONES, TYPES, whereOf } from './words';
-
-function NewDraft({ onClose }: { onClose: () => void }) {
-  const { till } = useWorkspace();
-  const { choose } = useChoice();
-  const [id] = useState(newId);
-  const [problem, setProblem] = useState<string>();
-  async function start(type: WarehouseDocType): Promise<void> {
-    const failure = await keepDraft(till, { id, type, note: '', lines: [] });
-    if (failure) return setProblem(failure);
-    onClose();
-    return choose(id);
-  }
-  return (
-    <Dialog title="New document" onCancel={onClose}>
-      {WAREHOUSE_DOC_TYPES.map((type) => (
-        <Button key={type} look="outlined" label={TYPES[type].name} onPress={() => start(type)} />
-      ))}
-      <Notice>{problem}</Notice>
-    </Dialog>
-  );
-}
 
 function Documents({ drafts }: { drafts: Draft[] }) {
   const { timeZone } = useWorkspace().membership.tenant;
-  const { chosen, choose } = useChoice();
+  const { opens } = useChoice();
   const [filter, setFilter] = useState<'all' | WarehouseDocSummary['status']>('all');
   const [starting, setStarting] = useState(false);
   const status = filter === 'all' ? undefined : filter;
   const create = useCan('stock.draft') && { label: 'New', onPress: () => setStarting(true) };
-  const opens = (id: string) => ({ selected: id === chosen, onPress: () => choose(id) });
   return (
     <>
       <List

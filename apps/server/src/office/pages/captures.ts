@@ -1,10 +1,4 @@
-import {
-  captureNote,
-  captureReview,
-  formatMoment,
-  type Capture,
-  type CaptureCheck,
-} from '@companion/core';
+import { captureNote, captureReview, checksOf, formatMoment, type Capture } from '@companion/core';
 import { html } from 'hono/html';
 
 import { captureFile, getCapture, listCaptures } from '../../captures/records';
@@ -13,23 +7,11 @@ import { fileResponse } from '../../files/response';
 import { validated } from '../../refusal';
 import { form } from '../kit/form';
 import { choice, paragraph } from '../kit/inputs';
-import { facts, heading, note, pill, type Markup } from '../kit/markup';
+import { facts, heading, note, pill } from '../kit/markup';
 import { listQuery, pagesFor, type Page } from '../kit/page';
 import { pagedTable, statusFilter } from '../kit/table';
 
 const titleOf = (capture: Capture): string => capture.note || `From ${capture.uploadedByName}`;
-
-function checksOf({ checks, type }: Capture): Markup {
-  const result = (name: CaptureCheck['name']): Markup => {
-    const check = checks.find((it) => it.name === name);
-    return pill(!check ? 'not_run' : check.passed ? 'passed' : 'failed');
-  };
-  return facts({
-    'True file type and size': result('file'),
-    'Antivirus scan': result('antivirus'),
-    'Picture rebuilt': type !== 'application/pdf' && result('image'),
-  });
-}
 
 export const capturePages: Page[] = pagesFor(
   ['capture.review'],
@@ -85,7 +67,9 @@ export const capturePages: Page[] = pagesFor(
           button: 'Save review',
           async save(review) {
             await reviewCapture(actor, id, validated(captureReview, review));
-            return { to: up, notice: `The capture was ${review.outcome}.` };
+            // An accepted capture's page offers to enter its bill.
+            const to = review.outcome === 'accepted' ? here : up;
+            return { to, notice: `The capture was ${review.outcome}.` };
           },
         });
         return {
@@ -108,7 +92,7 @@ export const capturePages: Page[] = pagesFor(
               Note: capture.decisionNote,
             }),
             heading('Security checks'),
-            checksOf(capture),
+            facts(Object.fromEntries(checksOf(capture).map((it) => [it.title, pill(it.outcome)]))),
             capture.scanDelayed && note('The scan could not finish, and will be tried again.'),
             status === 'in_review' && reviewing,
           ],
