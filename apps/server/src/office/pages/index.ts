@@ -1,6 +1,7 @@
 import { businessPages } from './business';
 import { capturePages } from './captures';
 import { customerPages } from './customers';
+import { documentPages } from './documents';
 import { employeePages } from './employees';
 import { exportPages } from './exports';
 import { homePage } from './home';
@@ -13,7 +14,7 @@ import { placePages } from './places';
 import { productImportPages } from './product-import';
 import { productPages } from './products';
 import { requestPages } from './requests';
-import { workplacePages } from './workplace';
+import { taskPages } from './tasks';
 
 export { entryPages as OPEN_PAGES } from './entry';
 
@@ -30,7 +31,8 @@ const pages = [
   payRunPages,
   payRunImportPages,
   payslipPages,
-  workplacePages,
+  documentPages,
+  taskPages,
   businessPages,
   placePages,
   peoplePages,
