@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from '../harness/demo-test';
+import { signInToOffice, goTo, follow, send } from '../harness/office';
 import {
   button,
   choose,
@@ -15,7 +16,6 @@ import {
   startShift,
   type,
 } from '../harness/steps';
-import { signInToOffice, goTo, follow, send } from '../harness/office';
 import { add, goOffline, salesOnServer, sellForCash } from '../harness/till';
 
 const LAKESIDE = 'Lakeside Supplies';

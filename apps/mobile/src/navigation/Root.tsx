@@ -7,7 +7,6 @@ import { Button } from '@/components/Button';
 import { Empty } from '@/components/feedback/Empty';
 import { InputRoot } from '@/components/layout/InputRoot';
 import { Page } from '@/components/layout/Page';
-
 import { useDeviceLock } from '@/providers/lock';
 import { useUpkeep } from '@/providers/upkeep';
 import { usePreferences } from '@/stores/preferences';
