@@ -1,4 +1,7 @@
+import { join } from 'node:path';
+
 import { expect } from '@playwright/test';
+import Sqlite from 'better-sqlite3';
 
 import { groceries } from '../harness/data';
 import { test } from '../harness/demo-test';
@@ -115,9 +118,46 @@ test('a proxy that fails every upload is retried at a falling rate, and the till
   await see(page, 'The server is not available just now.');
   await page.waitForTimeout(5000);
   expect(uploads).toBeLessThan(6);
+  while (uploads < 5) await press(page, 'Retry all');
+  await expect(button(page, /^Sale R1-.*attempts.*Failed/)).toBeVisible();
   await page.unrouteAll();
   await press(page, 'Retry all');
   await see(page, 'All synced');
+});
+
+test('a rejected sale shows its reason, then its review, as its shift goes from prepared to closed', async ({
+  demo,
+}) => {
+  const status = async () => (await demo.asManager('/shifts')).items[0].status;
+  const page = await demo.launch({ serviceWorkers: 'block' });
+  await startShift(page, demo.url);
+  expect(await status()).toBe('prepared');
+  await goOffline(page);
+  await sellForCash(page, 'Bread');
+  // A till obeys its terms, so they are changed behind its back.
+  new Sqlite(join(demo.data, 'companion.sqlite'))
+    .exec('update shifts set maxSaleAmount = 1')
+    .close();
+  await page.context().setOffline(false);
+  await press(page, /^Sync centre/);
+  await expect(button(page, /Rejected$/)).toContainText('over the offline limit');
+  expect(await status()).toBe('open');
+
+  const [{ id }] = await salesOnServer(demo);
+  await demo.asManager(`/sales/${id}/review`, { outcome: 'accepted', note: 'Limit was a slip' });
+  await press(page, 'Retry all');
+  await see(page, 'Reviewed by Demo Manager: Limit was a slip');
+
+  const seen = [];
+  await page.route('**/api/shifts/*/close', async (route) => {
+    seen.push(await status());
+    await route.continue();
+  });
+  await press(page, 'Back', /^This shift/, 'Close shift');
+  await type(page, 'Cash counted', '1065');
+  await press(page, 'Close shift');
+  await see(page, 'Variance');
+  expect([...seen, await status()]).toEqual(['closing', 'closed']);
 });
 
 test('field case 2: a second tab waits for the first, and three sales upload once', async ({

@@ -20,7 +20,7 @@ export const PRODUCTS =
   'sku,name,price,barcode,stock\nTEA,Black tea,120.00,0012345678905,40\nSOAP,Bar soap,85.50,,25\n';
 
 /** The built `companion serve` on an empty folder. Started again, it keeps its address. */
-export async function openEmptyServer() {
+async function openEmptyServer() {
   const folder = mkdtempSync(join(tmpdir(), 'companion-'));
   const browser = await chromium.launch({ executablePath: findChromium() });
   let child;

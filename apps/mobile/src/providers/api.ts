@@ -46,7 +46,7 @@ export function apiFor(owner?: { server: string; membership: Membership }): Clie
 
 const SIGNED_OUT = createClient(async () => 'offline');
 
-export const userApi = apiFor();
+const userApi = apiFor();
 
 async function exchangeAccount(): Promise<void> {
   const token = useToken.getState();

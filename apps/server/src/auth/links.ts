@@ -22,7 +22,7 @@ export const deadLink = (): Refused =>
   new Refused(404, 'dead_link', 'It was used, replaced or has expired. Ask for a new one.');
 
 /** True when the login belongs to a business, and every business it belongs to is this owner's. */
-export async function governs({ db }: Site, ownerId: string, userId: string): Promise<boolean> {
+async function governs({ db }: Site, ownerId: string, userId: string): Promise<boolean> {
   const rows = await db
     .selectFrom('memberships')
     .select(['userId', 'tenantId', 'role'])

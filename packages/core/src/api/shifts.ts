@@ -7,7 +7,7 @@ import { sequence, verdict, verdicts } from './sales';
 
 const status = z.enum(['prepared', 'open', 'closing', 'closed']);
 
-export const shiftSummary = z.object({
+const shiftSummary = z.object({
   id,
   registerId: id,
   registerName: z.string(),

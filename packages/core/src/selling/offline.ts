@@ -32,7 +32,7 @@ export interface OfflineUsage {
 type Traits = Pick<Product, 'category' | 'tracking'>;
 
 /** Why an item needs a connection, as a word: `pharmacy`, `serial` and so on. */
-export function offlineBlock(item: Traits & { comboItems: readonly Traits[] }): string | undefined {
+function offlineBlock(item: Traits & { comboItems: readonly Traits[] }): string | undefined {
   const blocked = [item, ...item.comboItems].find(
     ({ category, tracking }) => category !== 'general' || tracking !== 'none',
   );
