@@ -20,16 +20,21 @@ const productNamed = (name, n) => ({
   archived: false,
 });
 
-test('a page finds what a plain filter finds, whatever the names hold, and gives its entries back', () => {
+test('a page finds what a plain filter finds as a search is typed and erased, and gives its entries back', () => {
   fc.assert(
     fc.property(fc.array(text, { minLength: 1 }), text, fc.nat(6), (names, query, limit) => {
       const products = names.map(productNamed);
       const page = new Page(Page.of(products.map(toEntry)).text);
-      const words = searchWords(query);
-      const wanted = products.filter(({ name }) =>
-        words.every((word) => fold(name).includes(word)),
-      );
-      expect(page.matches('words', words, limit).map(readProduct)).toEqual(wanted.slice(0, limit));
+      const typed = Array.from({ length: query.length + 1 }, (_, end) => query.slice(0, end));
+      for (const words of [...typed, ...typed.toReversed()].map(searchWords)) {
+        const wanted = products.filter(({ name }) =>
+          words.every((word) => fold(name).includes(word)),
+        );
+        for (const most of [0, limit])
+          expect(page.matches('words', words, most).map(readProduct)).toEqual(
+            wanted.slice(0, most),
+          );
+      }
       expect(page.entries()).toEqual(products.map(toEntry));
     }),
     { seed: 5, numRuns: 500 },

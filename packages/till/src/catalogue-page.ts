@@ -42,12 +42,16 @@ export function toEntry(item: Product): string {
 
 export const idOfEntry = (entry: string): string => entry.split('\t', 2)[1] ?? '';
 
+export type Column = 'words' | 'codes';
+
 /**
  * Products in name order, as three columns of lines in one string. A launch parses none of it,
  * and a search jumps from hit to hit, so both cost little more than reading the text.
  */
 export class Page {
-  private readonly columns: Record<'words' | 'codes' | 'products', string>;
+  private readonly columns: Record<Column | 'products', string>;
+  /** The last words that no line held. A search that only adds letters to them skips this page. */
+  private readonly missed: Partial<Record<Column, string[]>> = {};
 
   constructor(readonly text: string) {
     const [words = '', codes = '', products = ''] = text.split('\u001e');
@@ -70,7 +74,15 @@ export class Page {
   }
 
   /** The JSON of products whose line holds every word. The first word should be the rarest. */
-  matches(column: 'words' | 'codes', [first = '', ...others]: string[], limit: number): string[] {
+  matches(column: Column, words: string[], limit: number): string[] {
+    const narrows = this.missed[column]?.every((old) => words.some((word) => word.includes(old)));
+    if (limit === 0 || narrows) return [];
+    const found = this.scan(column, words, limit);
+    if (found.length === 0) this.missed[column] = words;
+    return found;
+  }
+
+  private scan(column: Column, [first = '', ...others]: string[], limit: number): string[] {
     const { [column]: lines, products } = this.columns;
     const after = (text: string, from: number): number =>
       text.indexOf('\n', from) + 1 || text.length;

@@ -11,7 +11,7 @@ import {
 } from '@companion/core';
 import { z } from 'zod';
 
-import { idOfEntry, Page, readProduct, toEntry } from './catalogue-page';
+import { idOfEntry, Page, readProduct, toEntry, type Column } from './catalogue-page';
 import { readStored } from './records';
 
 import type { Ports } from './ports';
@@ -78,7 +78,7 @@ export class Catalogue {
     return this.inTurn(() => this.download(progress));
   }
 
-  private find(column: 'words' | 'codes', words: string[], limit: number): Product[] {
+  private find(column: Column, words: string[], limit: number): Product[] {
     const found: string[] = [];
     for (const page of this.pages) found.push(...page.matches(column, words, limit - found.length));
     return found.flatMap((json) => {

@@ -1,13 +1,13 @@
 import { use } from 'react';
 
-import { ModeContext } from '@/theme';
+import { ModeContext, useColours } from '@/theme';
 
-import { useInputLook } from './Input';
+import { inputLook } from './Input';
 
 import type { DateInputProps } from './DateInput';
 
 export function DateInput({ label, value, onChange }: DateInputProps) {
-  const look = { ...useInputLook(), colorScheme: use(ModeContext) };
+  const look = { ...inputLook(useColours()), colorScheme: use(ModeContext) };
   return (
     <input
       type="date"

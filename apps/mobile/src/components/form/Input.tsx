@@ -1,6 +1,6 @@
 import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
 
-import { useColours } from '@/theme';
+import { themedStyles, useColours, type Colours } from '@/theme';
 
 import { IconButton } from '../Button';
 import { Icon, type IconName } from '../Icon';
@@ -8,35 +8,38 @@ import { Text } from '../Text';
 
 import type { PropsWithChildren, Ref } from 'react';
 
-export function useInputLook() {
-  const { fieldBorder, card, text } = useColours();
-  return {
-    minHeight: 48,
-    minWidth: 0,
-    paddingLeft: 12,
-    paddingRight: 12,
-    fontSize: 16,
-    borderRadius: 12,
-    borderWidth: 1,
-    borderColor: fieldBorder,
-    backgroundColor: card,
-    color: text,
-  };
-}
+export const inputLook = ({ fieldBorder, card, text }: Colours) => ({
+  minHeight: 48,
+  minWidth: 0,
+  paddingLeft: 12,
+  paddingRight: 12,
+  fontSize: 16,
+  borderRadius: 12,
+  borderWidth: 1,
+  borderColor: fieldBorder,
+  backgroundColor: card,
+  color: text,
+});
+
+const useStyles = themedStyles((colours) => ({
+  input: inputLook(colours),
+  prose: { minHeight: 96, paddingVertical: 12, textAlignVertical: 'top' },
+  search: { paddingLeft: 40, paddingRight: 8 },
+  clearable: { paddingRight: 44 },
+}));
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-const PROSE = { minHeight: 96, paddingVertical: 12, textAlignVertical: 'top' } as const;
-
 export function Input({ style, ...props }: InputProps) {
+  const styles = useStyles();
   return (
     <TextInput
       autoCapitalize={props.multiline ? 'sentences' : 'none'}
       autoCorrect={!!props.multiline}
       placeholderTextColor={useColours().quiet}
-      style={[useInputLook(), props.multiline && PROSE, style]}
+      style={[styles.input, props.multiline && styles.prose, style]}
       {...props}
     />
   );
@@ -49,6 +52,7 @@ interface SearchProps extends InputProps {
 }
 
 export function SearchInput({ label, ...input }: SearchProps) {
+  const styles = useStyles();
   return (
     <View style={{ flexGrow: 1, flexShrink: 1, justifyContent: 'center' }}>
       <Input
@@ -56,7 +60,7 @@ export function SearchInput({ label, ...input }: SearchProps) {
         placeholder={label}
         maxLength={100}
         enterKeyHint="search"
-        style={{ paddingLeft: 40, paddingRight: input.value ? 44 : 8 }}
+        style={[styles.search, !!input.value && styles.clearable]}
         {...input}
       />
       <View style={{ position: 'absolute', left: 12, pointerEvents: 'none' }}>
@@ -85,7 +89,7 @@ interface ChooserProps {
 
 /** Looks like a field, and opens a picker. */
 export function ChooserInput({ label, value, placeholder, icon, onPress }: ChooserProps) {
-  const { color: _colour, fontSize: _size, ...look } = useInputLook();
+  const { color: _colour, fontSize: _size, ...look } = inputLook(useColours());
   return (
     <Pressable
       role="button"

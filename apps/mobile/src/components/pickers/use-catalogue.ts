@@ -14,12 +14,9 @@ export function useCatalogueSearch(step: number) {
       return found.length > 0 || !/\d{8}/.test(query) ? found : catalogue.byCode(query);
     },
   );
-  return {
-    query,
-    products,
-    search: (text: string): void => setSearch({ query: text, limit: step }),
-    more(): void {
-      if (products.length === limit) setSearch({ query, limit: limit + step });
-    },
-  };
+  const shown = products.length;
+  const search = (text: string): void => setSearch({ query: text, limit: step });
+  const more = (): void =>
+    setSearch((last) => (shown === last.limit ? { ...last, limit: shown + step } : last));
+  return { query, products, search, more };
 }
