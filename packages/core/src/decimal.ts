@@ -10,8 +10,12 @@ Whole.RM = Big.roundHalfUp;
 
 type Exact = string | number;
 
-/** `amount × factor ÷ divisor`, rounded half-up, with no floating-point step. */
+/** `amount × factor ÷ divisor`, worked out exactly and then rounded half-up. */
 export function scale(amount: Exact, factor: Exact, divisor: Exact = 1): number {
+  // Most quantities are whole, and a product of whole numbers is exact while it is a safe integer.
+  const [one, other] = [Number(amount), Number(factor)];
+  if (divisor === 1 && [one, other, one * other].every(Number.isSafeInteger))
+    return one * other + 0;
   const product = new Whole(amount).times(factor);
   return Number((divisor === 1 ? product : product.div(divisor)).toFixed(0)) + 0;
 }

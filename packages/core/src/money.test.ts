@@ -1,8 +1,9 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { parsePercent, parseQuantity } from './decimal';
+import { fromMilli, parsePercent, parseQuantity } from './decimal';
 import cases from './fixtures/line-totals.json';
-import { formatAmount, invoiceTotals, parseAmount, taxInside } from './money';
+import { formatAmount, invoiceTotals, lineAmount, parseAmount, taxInside } from './money';
 
 const MONEY = {
   UGX: { currency: 'UGX', currencyDigits: 0 },
@@ -21,6 +22,20 @@ test.each(cases)(
     });
   },
 );
+
+test('a line of a whole or a fractional quantity equals the same sum in big integers', () => {
+  const milli = fc.oneof(
+    fc.nat(1e6),
+    fc.nat(1000).map((units) => units * 1000),
+  );
+  fc.assert(
+    fc.property(milli, fc.integer({ min: 0, max: 1e12 }), (qty, price) => {
+      const exact = (BigInt(qty) * BigInt(price) + 500n) / 1000n;
+      expect(lineAmount(fromMilli(qty), price)).toBe(Number(exact));
+    }),
+    { seed: 3, numRuns: 1000 },
+  );
+});
 
 test('the tax inside a shelf price is rounded half-up', () => {
   expect(taxInside(17_500, '0.16')).toBe(2414);
