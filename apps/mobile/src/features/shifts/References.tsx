@@ -3,8 +3,9 @@ import { Pressable, View } from 'react-native';
 
 import { useMoney } from '@/components/Amount';
 import { Icon } from '@/components/Icon';
-import { Row } from '@/components/layout/Card';
-import { Group } from '@/components/layout/Group';
+import { Card, Row } from '@/components/layout/Card';
+import { Section } from '@/components/layout/Group';
+import { Paged } from '@/components/layout/Paged';
 import { Hint, Text } from '@/components/Text';
 
 import type { ShiftReport } from '@companion/core';
@@ -17,38 +18,41 @@ export function References({ references }: Pick<ShiftReport, 'references'>) {
     setTicked(
       ticked.includes(index) ? ticked.filter((other) => other !== index) : [...ticked, index],
     );
+  if (references.length === 0) return null;
   return (
-    <Group
-      title={`Mobile money, recorded, not verified: ${ticked.length} of ${references.length} ticked`}
-    >
-      {references.map(({ reference, receiptNumber, amount, repeated }, index) => (
-        <Pressable
-          key={index}
-          role="checkbox"
-          aria-checked={ticked.includes(index)}
-          onPress={() => toggle(index)}
-          style={({ pressed }) => ({
-            paddingHorizontal: 16,
-            paddingVertical: 8,
-            opacity: pressed ? 0.6 : 1,
-          })}
+    <>
+      <Section>{`Mobile money, recorded, not verified: ${ticked.length} of ${references.length} ticked`}</Section>
+      <Card>
+        <Paged
+          noun="reference"
+          items={references}
+          textOf={({ reference, receiptNumber }) => `${reference} ${receiptNumber}`}
         >
-          <Row>
-            <Icon
-              name={ticked.includes(index) ? 'checkbox' : 'square-outline'}
-              size={24}
-              colour="action"
-            />
-            <View style={{ flex: 1 }}>
-              <Text>{reference}</Text>
-              <Hint colour={repeated ? 'bad' : 'quiet'}>
-                {repeated ? `${receiptNumber} · repeated reference` : receiptNumber}
-              </Hint>
-            </View>
-            <Text size="strong">{money(amount)}</Text>
-          </Row>
-        </Pressable>
-      ))}
-    </Group>
+          {({ reference, receiptNumber, amount, repeated }, index) => (
+            <Pressable
+              role="checkbox"
+              aria-checked={ticked.includes(index)}
+              onPress={() => toggle(index)}
+              style={({ pressed }) => pressed && { opacity: 0.6 }}
+            >
+              <Row style={{ minHeight: 48 }}>
+                <Icon
+                  name={ticked.includes(index) ? 'checkbox' : 'square-outline'}
+                  size={24}
+                  colour="action"
+                />
+                <View style={{ flex: 1 }}>
+                  <Text>{reference}</Text>
+                  <Hint colour={repeated ? 'bad' : 'quiet'}>
+                    {repeated ? `${receiptNumber} · repeated reference` : receiptNumber}
+                  </Hint>
+                </View>
+                <Text size="strong">{money(amount)}</Text>
+              </Row>
+            </Pressable>
+          )}
+        </Paged>
+      </Card>
+    </>
   );
 }
