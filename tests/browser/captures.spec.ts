@@ -6,16 +6,10 @@ import sharp from 'sharp';
 import { DENIED_CAMERA, fakeCamera } from '../harness/camera';
 import { test } from '../harness/demo-test';
 import { button, enter, openFromMore, openTab, press, see, type } from '../harness/steps';
-import { CODES, starting } from '../harness/stock-steps';
+import { attach, CODES, PDF, starting } from '../harness/stock-steps';
 
-const PDF = Buffer.from('%PDF-1.4\n1 0 obj <<>> endobj\ntrailer <<>>\n%%EOF\n');
 const captures = async (demo) => (await demo.asManager('/captures')).items;
 const check = (page, name) => page.getByText(name, { exact: true }).locator('../..');
-
-async function attach(page, label, name, mimeType, buffer) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, label)]);
-  await chooser.setFiles({ name, mimeType, buffer });
-}
 
 async function openCaptures(demo, options) {
   const page = await demo.launch(options);

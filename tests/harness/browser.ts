@@ -1,5 +1,5 @@
 import { execFileSync, spawn } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -13,9 +13,13 @@ export const PHONE = { viewport: { width: 390, height: 800 } };
 export const TABLET = { viewport: { width: 1080, height: 760 } };
 
 /** The built `companion demo` on a scratch folder, and a browser profile that outlives its browser. */
-export async function openDemo() {
+export async function openDemo({ database } = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'companion-'));
   const data = join(folder, 'data');
+  if (database) {
+    mkdirSync(data);
+    writeFileSync(join(data, 'companion.sqlite'), database);
+  }
   const server = spawn(
     process.execPath,
     ['dist/companion.js', 'demo', '--data', data, '--port', '0'],
