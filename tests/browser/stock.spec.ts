@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { PASSWORD } from '../harness/browser';
 import { DENIED_CAMERA, fakeCamera, watchAddresses } from '../harness/camera';
 import { test } from '../harness/demo-test';
+import { follow, goTo, send, signInToOffice } from '../harness/office';
 import { button, enter, openTab, prepareShift, press, see, type } from '../harness/steps';
 import { BACK, chooseLocation, CODES, SHOP, starting } from '../harness/stock-steps';
 
@@ -70,4 +72,20 @@ test('the camera reads a barcode with a decoder from our own server', async ({ d
   expect(addresses).toContain(`${demo.url}/zxing_reader.wasm`);
   const hosts = addresses.filter((url) => /^(http|ws)/.test(url)).map((url) => new URL(url).origin);
   expect([...new Set(hosts)]).toEqual([demo.url]);
+});
+
+test('the last of many locations is reached by scrolling', async ({ demo }) => {
+  const office = await demo.otherDevice();
+  await signInToOffice(office, demo.url, { email: 'owner@demo.test', password: PASSWORD });
+  await follow(office, 'Sunrise Mini-Market');
+  await goTo(office, 'Locations');
+  for (let n = 1; n <= 12; n++) await send(office, 'Add location', { Name: `Kiosk ${n}` });
+
+  const page = await demo.launch();
+  await enter(page, demo.url, 'warehouse');
+  await openTab(page, 'Stock');
+  await press(page, starting('Location: '));
+  await button(page, 'Kiosk 1 Store').hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(button(page, 'Kiosk 12 Store')).toBeInViewport();
 });

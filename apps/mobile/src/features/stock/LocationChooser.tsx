@@ -1,9 +1,11 @@
 import { catalogueApi, sentenceCase, type Location } from '@companion/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { Empty } from '@/components/feedback/Empty';
+import { Loaded } from '@/components/feedback/Loaded';
 import { ChooserInput } from '@/components/form/Input';
 import { ItemCard } from '@/components/layout/ItemCard';
-import { List } from '@/components/layout/List';
+import { Page } from '@/components/layout/Page';
 import { Sheet } from '@/components/layout/Sheet';
 import { useList } from '@/providers/reads';
 import { LOCATIONS_PAGE } from '@/providers/upkeep';
@@ -18,22 +20,30 @@ interface Props {
   none?: string;
 }
 
+/** Not a `List`: in a browser, one that opens from inside another does not scroll. */
 function Locations({ chosen, choose, none }: Props) {
+  const listing = useList(catalogueApi.locations, LOCATIONS_PAGE);
+  useEffect(() => listing.more(), [listing]);
   return (
-    <List
-      listing={useList(catalogueApi.locations, LOCATIONS_PAGE)}
-      empty={{ icon: 'location-outline', message: 'No locations yet – add one on the website.' }}
-      item={({ id, name, type }) => (
-        <ItemCard
-          title={name}
-          subtitle={sentenceCase(type)}
-          selected={id === chosen?.id}
-          onPress={() => choose({ id, name })}
-        />
-      )}
-    >
+    <Page>
       {!!none && <ItemCard title={none} selected={!chosen} onPress={() => choose(undefined)} />}
-    </List>
+      <Loaded read={listing}>
+        {(locations) =>
+          locations.map(({ id, name, type }) => (
+            <ItemCard
+              key={id}
+              title={name}
+              subtitle={sentenceCase(type)}
+              selected={id === chosen?.id}
+              onPress={() => choose({ id, name })}
+            />
+          ))
+        }
+      </Loaded>
+      {listing.value?.length === 0 && (
+        <Empty icon="location-outline" message="No locations yet – add one on the website." />
+      )}
+    </Page>
   );
 }
 
