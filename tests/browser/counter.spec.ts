@@ -160,3 +160,14 @@ test('a form offers its draft after a reload, and a screen that crashes leads ba
   await press(page, 'Try again');
   await see(page, 'Cart · 1 line');
 });
+
+test('a small phone shows the whole keypad and the change without scrolling', async ({ demo }) => {
+  const page = await demo.launch({ viewport: { width: 320, height: 640 } });
+  await startShift(page, demo.url);
+  await add(page, 'Bread');
+  await press(page, 'Pay');
+  for (const key of ['1', '0', 'Delete'])
+    await expect(button(page, key)).toBeInViewport({ ratio: 1 });
+  await press(page, '1', '0', '0');
+  await expect(page.getByText('Change KES 35.00')).toBeInViewport({ ratio: 1 });
+});

@@ -4,11 +4,12 @@ import { themedStyles, useColours, type Colours } from '@/theme';
 
 import { IconButton } from '../Button';
 import { Icon, type IconName } from '../Icon';
+import { Row } from '../layout/Card';
 import { Text } from '../Text';
 
 import type { PropsWithChildren, Ref } from 'react';
 
-export const inputLook = ({ fieldBorder, card, text }: Colours) => ({
+export const inputLook = ({ fieldBorder, accent, card, text }: Colours) => ({
   minHeight: 48,
   minWidth: 0,
   paddingLeft: 12,
@@ -17,6 +18,7 @@ export const inputLook = ({ fieldBorder, card, text }: Colours) => ({
   borderRadius: 12,
   borderWidth: 1,
   borderColor: fieldBorder,
+  outlineColor: accent,
   backgroundColor: card,
   color: text,
 });
@@ -108,12 +110,26 @@ export function ChooserInput({ label, value, placeholder, icon, onPress }: Choos
   );
 }
 
-export function Labelled(props: PropsWithChildren<{ label: string; error?: string }>) {
+interface LabelledProps extends PropsWithChildren {
+  label: string;
+  /** What follows from the value, at the label's right. */
+  aside?: string | false;
+  error?: string;
+}
+
+export function Labelled(props: LabelledProps) {
   return (
     <View style={{ gap: 4 }}>
-      <Text size="small" colour="secondary">
-        {props.label}
-      </Text>
+      <Row style={{ gap: 8 }}>
+        <Text size="small" colour="secondary" numberOfLines={props.aside ? 1 : undefined}>
+          {props.label}
+        </Text>
+        {!!props.aside && (
+          <Text size="small" style={{ fontWeight: '700', flexShrink: 0 }}>
+            {props.aside}
+          </Text>
+        )}
+      </Row>
       {props.children}
       {!!props.error && (
         <Text size="small" colour="bad" role="alert">

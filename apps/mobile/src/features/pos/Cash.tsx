@@ -1,51 +1,15 @@
 import { describeRefusal, parseAmount, roundSums } from '@companion/core';
 import { use, useState } from 'react';
-import { Pressable, View } from 'react-native';
 
-import { AmountLine, useMoney } from '@/components/Amount';
+import { useMoney } from '@/components/Amount';
 import { Button } from '@/components/Button';
 import { Input, Labelled } from '@/components/form/Input';
-import { Icon } from '@/components/Icon';
 import { Row } from '@/components/layout/Card';
 import { MaskContext } from '@/components/screen-context';
-import { Text } from '@/components/Text';
 import { useWorkspace } from '@/providers/workspace';
-import { useColours } from '@/theme';
 
+import { Keypad } from './Keypad';
 import { useScanProof } from './scanning';
-
-function Keypad({ decimals, type }: { decimals: boolean; type: (key: string) => void }) {
-  const { quietFill } = useColours();
-  return (
-    <View style={{ flexDirection: 'row', flexWrap: 'wrap', gap: 6 }}>
-      {[...'123456789', decimals ? '.' : '000', '0', 'Delete'].map((key) => (
-        <Pressable
-          key={key}
-          role="button"
-          aria-label={key}
-          tabIndex={-1}
-          onPress={() => type(key)}
-          style={({ pressed }) => ({
-            flexGrow: 1,
-            flexBasis: '30%',
-            minHeight: 46,
-            borderRadius: 12,
-            alignItems: 'center',
-            justifyContent: 'center',
-            opacity: pressed ? 0.5 : 1,
-            backgroundColor: quietFill,
-          })}
-        >
-          {key === 'Delete' ? (
-            <Icon name="backspace-outline" size={24} colour="text" />
-          ) : (
-            <Text size="title">{key}</Text>
-          )}
-        </Pressable>
-      ))}
-    </View>
-  );
-}
 
 interface Props {
   due: number;
@@ -88,7 +52,11 @@ export function Cash({ due, busy, take }: Props) {
           />
         ))}
       </Row>
-      <Labelled label={label} error={error}>
+      <Labelled
+        label={label}
+        aside={typed.ok && typed.value > due && `Change ${money(typed.value - due)}`}
+        error={error}
+      >
         <Row style={{ gap: 8 }}>
           <Input
             {...scanProof}
@@ -110,9 +78,6 @@ export function Cash({ due, busy, take }: Props) {
         decimals={tenant.currencyDigits > 0}
         type={(key) => change(key === 'Delete' ? text.slice(0, -1) : text + key)}
       />
-      {typed.ok && typed.value > due && (
-        <AmountLine size="strong" label="Change" value={typed.value - due} />
-      )}
     </>
   );
 }
