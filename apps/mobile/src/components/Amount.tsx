@@ -8,6 +8,8 @@ import { MaskContext } from './screen-context';
 import { Text, type Props } from './Text';
 
 export const MASK = '••••';
+/** More characters than this would break across lines on a small phone. */
+const LONGEST_FIGURE = 16;
 
 /** Writes amounts into messages and labels, honouring Hide amounts. */
 export function useMoney(): (minor: number) => string {
@@ -17,16 +19,17 @@ export function useMoney(): (minor: number) => string {
 }
 
 /** Every amount on screen. Under Hide amounts, a tap on one reveals the screen. */
-export function Amount({ value, style, ...text }: Props & { value: number }) {
+export function Amount({ value, size = 'strong', style, ...text }: Props & { value: number }) {
   const { masked, reveal } = use(MaskContext);
+  const shown = useMoney()(value);
   return (
     <Text
-      size="strong"
+      size={size === 'figure' && shown.length > LONGEST_FIGURE ? 'title' : size}
       style={[{ fontVariant: ['tabular-nums'], flexShrink: 0, maxWidth: '100%' }, style]}
       onPress={masked ? reveal : undefined}
       {...text}
     >
-      {useMoney()(value)}
+      {shown}
     </Text>
   );
 }
@@ -38,11 +41,11 @@ interface LineProps extends Pick<Props, 'size' | 'colour'> {
 
 export function AmountLine({ label, value, size = 'small', colour }: LineProps) {
   return (
-    <Row wrap={size === 'title'} style={{ alignItems: 'baseline' }}>
+    <Row wrap style={{ alignItems: 'baseline', rowGap: 0 }}>
       <Text size={size} colour={size === 'small' ? 'secondary' : 'text'}>
         {label}
       </Text>
-      <Amount size={size} colour={colour} value={value} />
+      <Amount size={size} colour={colour} value={value} style={{ marginLeft: 'auto' }} />
     </Row>
   );
 }

@@ -56,8 +56,8 @@ export const TYPE = StyleSheet.create({
   figure: { fontSize: 28, fontWeight: '700' },
   title: { fontSize: 20, fontWeight: '600' },
   strong: { fontSize: 16, fontWeight: '600' },
-  body: { fontSize: 16 },
-  small: { fontSize: 14 },
+  body: { fontSize: 16, lineHeight: 22 },
+  small: { fontSize: 14, lineHeight: 18 },
   label: { fontSize: 12, fontWeight: '500' },
 });
 

@@ -54,9 +54,8 @@ function ServerSales({ q, children }: Props) {
 
 function SaleList() {
   const atTill = useTill(({ ledger, sync }) => !!ledger.shift || !sync.online);
-  const [source, setSource] = useState<'this_device' | 'all_devices'>(
-    atTill ? 'this_device' : 'all_devices',
-  );
+  const [picked, setSource] = useState<'this_device' | 'all_devices'>();
+  const source = picked ?? (atTill ? 'this_device' : 'all_devices');
   const [q, setQuery] = useState('');
   const Sales = source === 'this_device' ? DeviceSales : ServerSales;
   return (

@@ -3,6 +3,7 @@ import { useWatch, type Control, type Path } from 'react-hook-form';
 import { z } from 'zod';
 
 import { ChoiceField, Field } from '@/components/form/Field';
+import { Hint } from '@/components/Text';
 
 export const paidBackBy = z
   .object({
@@ -41,6 +42,8 @@ export function PaidBackBy<Values extends z.input<typeof paidBackBy>, Output>({
   names,
 }: Props<Values, Output>) {
   const method = useWatch({ control, name: names.method });
+  const shiftId = useWatch({ control, name: names.shiftId });
+  const only = shifts.length === 1 ? shifts[0] : undefined;
   return (
     <>
       <ChoiceField
@@ -50,13 +53,17 @@ export function PaidBackBy<Values extends z.input<typeof paidBackBy>, Output>({
         options={['cash', 'mobile_money']}
       />
       {method !== 'cash' && <Field control={control} name={names.reference} label="Reference" />}
-      <ChoiceField
-        control={control}
-        name={names.shiftId}
-        label="From the shift on"
-        options={shifts.map(({ id }) => id)}
-        nameOf={(chosen) => shifts.find(({ id }) => id === chosen)?.registerName ?? ''}
-      />
+      {only?.id === shiftId ? (
+        <Hint>{`It is paid from the shift on ${only?.registerName}.`}</Hint>
+      ) : (
+        <ChoiceField
+          control={control}
+          name={names.shiftId}
+          label="From the shift on"
+          options={shifts.map(({ id }) => id)}
+          nameOf={(chosen) => shifts.find(({ id }) => id === chosen)?.registerName ?? ''}
+        />
+      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { plural, saleTotal, tendered, type Customer, type Tender } from '@companion/core';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Amount, AmountLine } from '@/components/Amount';
 import { Button, IconButton } from '@/components/Button';
@@ -7,7 +8,7 @@ import { Card, Row } from '@/components/layout/Card';
 import { Page } from '@/components/layout/Page';
 import { BackContext } from '@/components/screen-context';
 import { Segments } from '@/components/Segments';
-import { Hint, Text } from '@/components/Text';
+import { Hint } from '@/components/Text';
 import { useCan, useTill, useWorkspace } from '@/providers/workspace';
 
 import { Cash } from './Cash';
@@ -23,8 +24,9 @@ function Held({ tenders, total }: { tenders: Tender[]; total: number }) {
       <AmountLine label="Total" value={total} />
       {tenders.map((held, index) => (
         <Row key={index} style={{ gap: 0, marginRight: -12 }}>
-          <Text size="small" style={{ flex: 1 }}>{`Mobile money ${held.reference}`}</Text>
-          <Amount size="small" value={held.amount} />
+          <View style={{ flex: 1, paddingVertical: 4 }}>
+            <AmountLine label={`Mobile money ${held.reference}`} value={held.amount} />
+          </View>
           <IconButton
             icon="close-circle-outline"
             label={`Remove ${held.reference}`}

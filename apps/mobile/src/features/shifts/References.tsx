@@ -21,8 +21,9 @@ export function References({ references }: Pick<ShiftReport, 'references'>) {
   if (references.length === 0) return null;
   return (
     <>
-      <Section>{`Mobile money, recorded, not verified: ${ticked.length} of ${references.length} ticked`}</Section>
+      <Section>{`Mobile money: ${ticked.length} of ${references.length} ticked`}</Section>
       <Card>
+        <Hint>Recorded, not verified. Tick each against your statement.</Hint>
         <Paged
           noun="reference"
           items={references}
@@ -42,12 +43,14 @@ export function References({ references }: Pick<ShiftReport, 'references'>) {
                   colour="action"
                 />
                 <View style={{ flex: 1 }}>
-                  <Text>{reference}</Text>
+                  <Row wrap style={{ rowGap: 0 }}>
+                    <Text>{reference}</Text>
+                    <Text size="strong">{money(amount)}</Text>
+                  </Row>
                   <Hint colour={repeated ? 'bad' : 'quiet'}>
                     {repeated ? `${receiptNumber} · repeated reference` : receiptNumber}
                   </Hint>
                 </View>
-                <Text size="strong">{money(amount)}</Text>
               </Row>
             </Pressable>
           )}

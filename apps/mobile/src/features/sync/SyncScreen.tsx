@@ -47,13 +47,17 @@ function Item({ item }: { item: SyncItem }) {
   const { till } = useWorkspace();
   const { title, amount, createdAt } = describe(item);
   const state = stateOf(item);
-  const age = formatDistanceStrict(createdAt, Math.max(till.now(), Date.parse(createdAt)));
+  const now = till.now();
+  const age =
+    now - Date.parse(createdAt) < 60_000
+      ? 'Just now'
+      : `${formatDistanceStrict(createdAt, now)} ago`;
   const tries = item.upload !== 'done' && item.attempts > 0;
   const { reason, resolution } = item.kind === 'work' ? {} : item;
   return (
     <ItemCard
       title={title}
-      subtitle={`${age} ago${tries ? ` · ${plural(item.attempts, 'attempt')}` : ''}`}
+      subtitle={`${age}${tries ? ` · ${plural(item.attempts, 'attempt')}` : ''}`}
       amount={amount}
       status={statusOf(state, TONES)}
       onPress={show(item)}
