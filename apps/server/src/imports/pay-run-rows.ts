@@ -22,7 +22,8 @@ const TOTALS = [
   { total: 'deducted', pattern: /^total_deductions?$/ },
   { total: 'net', pattern: /^net(_pay|_salary)?$/ },
 ] as const;
-const DESCRIPTIVE = /^((employee_)?name|position|department|staff_(number|no)|email|notes?|no)$/;
+const DESCRIPTIVE =
+  /^((employee_)?name|position|department|staff_(number|no)|email|(note|remark|comment)s?|no)$/;
 /** `Earning: Basic pay` and `PAYE (deduction)`. */
 const MARKED = /^(?:(earning|deduction)s?\b[\s:_-]*(.*)|(.*?)[\s(_-]+(earning|deduction)s?\)?)$/i;
 

@@ -14,7 +14,7 @@ async function read(text) {
 }
 
 test.each([
-  'Employee,Earning: Basic,Earning: Bonus,Deduction: PAYE\nE1,45000,,5000.50',
+  'Employee,Earning: Basic,Earning: Bonus,Deduction: PAYE,Remarks\nE1,45000,,5000.50,New',
   'March\nEMPLOYEE;Position;Basic (earning);PAYE deduction\nE1;Cook;45.000,00;5.000,5',
   'Employee,Basic,Bonus,Gross pay,PAYE,Total deductions,Net pay,Bank\nE1,"45,000",-,45000,5000.50,5000.50,39999.50,X\nTotal,1,1,1,1,1,1',
 ])('reads %j', async (text) => {
