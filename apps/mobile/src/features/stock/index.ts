@@ -1,1 +1,1 @@
-export { LocationChooser, type Place } from './LocationChooser';
+export { LocationChooser } from './LocationChooser';

@@ -10,8 +10,6 @@ export interface Link {
   href: string;
 }
 
-export const link = (label: string, href: string): Markup => html`<a href="${href}">${label}</a>`;
-
 export const button = ({ label, href }: Link, look: 'filled' | 'outlined' = 'filled'): Markup =>
   html`<a class="button ${look}" href="${href}">${label}</a>`;
 
