@@ -6,6 +6,8 @@ self.addEventListener('install', (event) => {
 });
 
 self.addEventListener('activate', (event) => {
+  // The page of the first visit also needs files later, such as the barcode decoder.
+  event.waitUntil(self.clients.claim());
   event.waitUntil(
     caches
       .keys()

@@ -74,6 +74,15 @@ test('the camera reads a barcode with a decoder from our own server', async ({ d
   expect([...new Set(hosts)]).toEqual([demo.url]);
 });
 
+test('the camera reads a barcode offline on the very first visit', async ({ demo }) => {
+  const page = await demo.launch(fakeCamera(demo.data, { codes: [CODES.sugar] }));
+  await enter(page, demo.url, 'cashier');
+  await prepareShift(page);
+  await page.context().setOffline(true);
+  await press(page, 'Scan a barcode');
+  await expect(page.getByRole('dialog')).toContainText('175.00');
+});
+
 test('the last of many locations is reached by scrolling', async ({ demo }) => {
   const office = await demo.otherDevice();
   await signInToOffice(office, demo.url, { email: 'owner@demo.test', password: PASSWORD });
