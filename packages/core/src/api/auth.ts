@@ -48,8 +48,9 @@ const session = z.object({
 });
 export type Session = z.infer<typeof session>;
 
-const givenPassword = z.string().min(1, 'Enter your password.').max(200);
-export const newPassword = z.string().min(10, 'Use at least 10 characters.').max(200);
+const password = z.string().max(200, 'Use at most 200 characters.');
+const givenPassword = password.min(1, 'Enter your password.');
+export const newPassword = password.min(10, 'Use at least 10 characters.');
 
 export const credentials = z.object({ email, password: givenPassword });
 export const passwordChange = z.object({ currentPassword: givenPassword, newPassword });

@@ -41,7 +41,7 @@ export const productDetails = z.object({
   name: requiredText(300, 'Enter a name.'),
   price: amount,
   taxRate,
-  comboItems: z.array(comboItem).max(50),
+  comboItems: z.array(comboItem).max(50, 'A combo holds at most 50 products.'),
   tracking,
   category,
 });

@@ -27,12 +27,7 @@ export const text = (max: number): z.ZodString =>
 export const requiredText = (max: number, message = 'This is required.'): z.ZodString =>
   text(max).min(1, message);
 
-export const email = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(254)
-  .pipe(z.email('Enter an email address.'));
+export const email = text(254).toLowerCase().pipe(z.email('Enter an email address.'));
 
 export const lineList = <Line extends z.ZodType>(line: Line): z.ZodArray<Line> =>
   z

@@ -1,4 +1,4 @@
-import { describeRefusal, refundRequest, type ShiftSummary } from '@companion/core';
+import { describeRefusal, field, refundRequest, type ShiftSummary } from '@companion/core';
 import { useWatch, type Control, type Path } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -8,7 +8,7 @@ import { Hint } from '@/components/Text';
 export const paidBackBy = z
   .object({
     ...refundRequest.pick({ shiftId: true, method: true }).shape,
-    reference: z.string().trim().max(64),
+    reference: field.text(64),
   })
   .refine(({ method, reference }) => method === 'cash' || reference, {
     path: ['reference'],
