@@ -125,7 +125,9 @@ test('a manager prints at the paper’s width, shares, sells on credit, voids an
   await type(page, 'Note', 'Customer came back');
   await press(page, 'Record money returned');
   await see(page, /Money returned by Demo Manager.*Customer came back/);
-  await press(page, 'Back', /Flagged/, 'Mark as reviewed');
+  await press(page, 'Back', /Flagged/);
+  await see(page, 'Its shift is closed. Refund it instead.');
+  await press(page, 'Mark as reviewed');
   await type(page, 'Note', 'Old label');
   await press(page, 'Mark as reviewed', 'Back');
   await see(page, 'Nothing to review.');

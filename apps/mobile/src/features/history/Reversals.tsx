@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Field } from '@/components/form/Field';
 import { needsConnection, RequestSheet } from '@/components/form/FormSheet';
 import { Text } from '@/components/Text';
-import { usePayingShifts } from '@/features/shifts';
+import { useLiveShifts } from '@/features/shifts';
 import { useCan } from '@/providers/workspace';
 import { useOnline } from '@/stores/connection';
 
@@ -30,7 +30,7 @@ function VoidSheet({ sale, onClose }: { sale: Sale; onClose: () => void }) {
         <>
           <Text colour="secondary">
             The whole sale is reversed and its goods go back in stock. Return each payment the way
-            it came, from the sale&apos;s own shift, which must still be open.
+            it came, from the sale&apos;s own shift.
           </Text>
           <AmountLine size="strong" label="Sale" value={sale.total} />
           <Field control={control} name="reason" label="Reason" autoCapitalize="sentences" />
@@ -43,7 +43,7 @@ function VoidSheet({ sale, onClose }: { sale: Sale; onClose: () => void }) {
 /** Refund and Void, each disabled with its reason. `sale` is the server's copy, once there is one. */
 export function Reversals({ sale }: { sale?: Sale }) {
   const online = useOnline();
-  const shifts = usePayingShifts();
+  const { paying: shifts, isClosed } = useLiveShifts();
   const [mayRefund, mayVoid] = [useCan('pos.refund'), useCan('pos.void')];
   const [sheet, setSheet] = useState<'refund' | 'void'>();
   const close = (): void => setSheet(undefined);
@@ -66,7 +66,9 @@ export function Reversals({ sale }: { sale?: Sale }) {
         look="danger"
         label="Void"
         reason={
-          obstacle('Voiding', mayVoid) || (!!sale?.paybacks.length && 'It is partly refunded.')
+          obstacle('Voiding', mayVoid) ||
+          (!!sale && isClosed(sale.shiftId) && 'Its shift is closed. Refund it instead.') ||
+          (!!sale?.paybacks.length && 'It is partly refunded.')
         }
         onPress={() => setSheet('void')}
       />

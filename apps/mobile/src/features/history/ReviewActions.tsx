@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Field } from '@/components/form/Field';
 import { RequestSheet } from '@/components/form/FormSheet';
 import { Text } from '@/components/Text';
-import { usePayingShifts } from '@/features/shifts';
+import { useLiveShifts } from '@/features/shifts';
 import { useCan } from '@/providers/workspace';
 
 import { firstDrawer, NO_DRAWER, PAID_BACK_FIELDS, PaidBackBy, paidBackBy } from './PaidBackBy';
@@ -23,7 +23,7 @@ const WORDS = {
 /** A manager's ways to settle a rejected or flagged sale. Each is kept with its note, author and time. */
 export function ReviewActions({ sale }: { sale: Sale }) {
   const manages = useCan('pos.manage');
-  const shifts = usePayingShifts();
+  const shifts = useLiveShifts().paying;
   const [sheet, setSheet] = useState<'keep' | 'return'>();
   const rejected = sale.status === 'rejected';
   if (!manages || sale.resolution || (!rejected && sale.flags.length === 0)) return null;

@@ -1,2 +1,2 @@
 export { PrepareShift } from './PrepareShift';
-export { usePayingShifts } from './use-paying-shifts';
+export { useLiveShifts } from './use-live-shifts';
