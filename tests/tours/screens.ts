@@ -1,7 +1,10 @@
-import { createRequire } from 'node:module';
+import { execFileSync } from 'node:child_process';
 
-// Node takes the app's files for CommonJS.
-const { SCREENS } = createRequire(import.meta.url)('../../apps/mobile/src/navigation/screens.ts');
+// Read in another process: Node takes the app's files for CommonJS, which Playwright cannot mix with `core`.
+const TABLE = "JSON.stringify(require('./apps/mobile/src/navigation/screens.ts').SCREENS)";
+const SCREENS = JSON.parse(
+  execFileSync(process.execPath, ['--require', 'tsx/cjs', '--print', TABLE]),
+);
 
 /** Every screen in the app's own table, by its address, so that a new one is swept without being listed here. */
 export const tours = ['business', 'employee'].map((kind) => ({
