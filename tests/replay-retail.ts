@@ -34,7 +34,7 @@ await till.sync.run();
 for (const lines of invoices.values()) {
   for (const { sku, qty } of lines)
     assert.equal(till.ringing.add(till.catalogue.byCode(sku)[0], qty), undefined);
-  assert.ok((await till.selling.pay([{ method: 'cash', amount: saleTotal(till.cart.lines) }])).ok);
+  assert.ok((await till.selling.pay({ method: 'cash', amount: saleTotal(till.cart.lines) })).ok);
 }
 link.fault = undefined;
 await till.sync.run();
