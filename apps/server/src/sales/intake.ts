@@ -27,7 +27,7 @@ import {
 import { newSale, recordSales, type NewSale } from './record';
 import { salesOf, toVerdict, type Judged } from './rows';
 import { loadUsage, type ShiftUsage } from './shift-usage';
-import { declined, forbiddenVerdict, idOf, keepStray } from './strays';
+import { declined, forbiddenVerdict, idOf, keepStray, refusedVerdict } from './strays';
 
 /** A sale's place in the books, or why it has none. */
 type Outcome = Judged | Refused;
@@ -136,12 +136,7 @@ function receive(
     const verdictOn = async (refusal: Refused, item: unknown): Promise<Verdict> => {
       if (refusal.status === 403) return forbiddenVerdict(idOf(item));
       if (completed.safeParse(item).success) return keepStray(inside, item, refusal);
-      return {
-        id: idOf(item),
-        status: 'refused',
-        reason: { code: refusal.code, message: refusal.message },
-        flags: [],
-      };
+      return refusedVerdict(item, refusal);
     };
     const results = [];
     for (const [index, outcome] of (await place(inside, parsed)).entries()) {

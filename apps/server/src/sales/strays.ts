@@ -36,18 +36,35 @@ const identified = z.object({ id: z.string().regex(/^[\w:-]{1,100}$/) });
 
 export const idOf = (sent: unknown): string => identified.safeParse(sent).data?.id ?? '';
 
+export const refusedVerdict = (sent: unknown, { code, message }: Refused): Verdict => ({
+  id: idOf(sent),
+  status: 'refused',
+  reason: { code, message },
+  flags: [],
+});
+
+/** JSON can be read at a depth at which it cannot be written again. */
+function textOf(sent: unknown): string | undefined {
+  try {
+    return JSON.stringify(sent);
+  } catch {
+    return undefined;
+  }
+}
+
 /** Money may have changed hands for it, so a record that fits nowhere is kept as it was sent. */
 export async function keepStray(actor: Actor, sent: unknown, why: Refused): Promise<Verdict> {
-  const contents = JSON.stringify(sent);
-  const reason = { code: why.code, message: why.message };
+  const contents = textOf(sent);
+  const verdict = refusedVerdict(sent, why);
+  if (contents === undefined) return verdict;
   await actor.db
     .insertInto('strayRecords')
     .values({
       id: actor.newId(),
       tenantId: actor.tenantId,
       fingerprint: digest(contents),
-      recordId: idOf(sent),
-      reason: JSON.stringify(reason),
+      recordId: verdict.id,
+      reason: JSON.stringify(verdict.reason),
       contents,
       sentBy: actor.user.displayName,
       receivedAt: nowIso(actor),
@@ -56,7 +73,7 @@ export async function keepStray(actor: Actor, sent: unknown, why: Refused): Prom
     })
     .onConflict((clash) => clash.doNothing())
     .execute();
-  return { id: idOf(sent), status: 'rejected', reason, flags: ['kept_for_review'] };
+  return { ...verdict, status: 'rejected', flags: ['kept_for_review'] };
 }
 
 export function resolutionBy(actor: Actor, outcome: Resolution['outcome'], note: string) {

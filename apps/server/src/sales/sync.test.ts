@@ -172,6 +172,16 @@ describe('a batch', () => {
     expect(await onHand(world, 'MILK')).toBe('198');
   });
 
+  test('is not blocked by a record nested too deeply to keep', async () => {
+    const { world, sale } = await openTill();
+    const nested = '['.repeat(200_000) + ']'.repeat(200_000);
+    const sales = [`{"createdOffline":true,"lines":${nested}}`, JSON.stringify(sale({ MILK: 1 }))];
+    const { body } = await world.reply(world.shop.cashier, salesApi.syncBatch, {
+      body: Buffer.from(`{"sales":[${sales}]}`),
+    });
+    expect(body.results).toMatchObject([{ reason: { code: 'malformed' } }, { status: 'synced' }]);
+  });
+
   test('is not blocked by a combo that takes more stock than can be counted', async () => {
     const { world, sale, batch } = await openTill();
     const qty = '999999999';
